@@ -1,0 +1,10 @@
+export function createFakeClipboard({ notifyChange }) {
+  const clipboard = {
+    text: '',
+    async setText(text) {
+      clipboard.text = text;
+      notifyChange();
+    },
+  };
+  return clipboard;
+}
