@@ -1,0 +1,24 @@
+import escapeHtml from 'escape-html';
+
+class Markup {
+  constructor(source) {
+    this.source = source;
+  }
+}
+
+function serializeValue(value) {
+  if (value instanceof Markup) {
+    return value.source;
+  }
+  if (Array.isArray(value)) {
+    return value.map(serializeValue).join('');
+  }
+  return value ? escapeHtml(value) : '';
+}
+
+/** A template tag that escapes every value except the result of another `html` template. */
+export function html(strings, ...values) {
+  return new Markup(
+    String.raw({ raw: strings }, ...values.map(serializeValue)),
+  );
+}
