@@ -37,6 +37,10 @@ export function createFakeAlertScheduler({
     notifyChange();
   }
 
+  function findShownAlert(id) {
+    return scheduler.shownAlerts.find(alert => alert.id === id);
+  }
+
   function showAlert(alert) {
     const { isAllowed, blockedKinds } = scheduler.permissions;
     if (!isAllowed || blockedKinds.includes(alert.kind)) {
@@ -83,7 +87,9 @@ export function createFakeAlertScheduler({
 
     async post(alert) {
       validateAlert(alert);
-      showAlert(alert);
+      if (!alert.isSilent || findShownAlert(alert.id)) {
+        showAlert(alert);
+      }
       recordWrite();
     },
     async schedule(alert, { fireAt, isExact }) {
@@ -129,7 +135,11 @@ export function createFakeAlertScheduler({
       scheduler.openedSettings.push(screenName);
       notifyChange();
     },
-    subscribe: eventEmitter.subscribe,
+    // Notifee has one background handler, so a new listener replaces it.
+    subscribe(listener) {
+      eventEmitter.clearListeners();
+      return eventEmitter.subscribe(listener);
+    },
     async getInitialEvent() {
       const event = initialEvent;
       initialEvent = null;
@@ -147,7 +157,7 @@ export function createFakeAlertScheduler({
       }
     },
     async pressAlert(id, action = 'open') {
-      const alert = scheduler.shownAlerts.find(shown => shown.id === id);
+      const alert = findShownAlert(id);
       if (!alert) {
         throw new Error(`id must name a shown alert, got ${id}`);
       }

@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+const QUERY_MARGIN_MS = 24 * 60 * 60 * 1000;
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
@@ -13,7 +14,8 @@ function parseFields({ title, start, end, allDay = false, location = '' }) {
   return { title, start, end, allDay, location };
 }
 
-export function createFakeDeviceCalendar({ notifyChange }) {
+export function createFakeDeviceCalendar({ platform, notifyChange }) {
+  const hiddenCalendarIds = new Set();
   let hasLocalSource = true;
   let lastId = 0;
 
@@ -24,6 +26,18 @@ export function createFakeDeviceCalendar({ notifyChange }) {
 
   function findEvent(id) {
     return calendar.events.find(event => event.id === id) ?? null;
+  }
+
+  // iOS lists the events that overlap the range. Android lists only those that
+  // are wholly inside it, and none of a hidden calendar.
+  function isListed(event, fromMs, toMs) {
+    const startMs = moment(event.start).valueOf();
+    const endMs = moment(event.end).valueOf();
+    if (platform === 'ios') {
+      return startMs <= toMs && endMs >= fromMs;
+    }
+    const isHidden = hiddenCalendarIds.has(event.calendarId);
+    return !isHidden && startMs >= fromMs && endMs <= toMs;
   }
 
   function guardRead(read) {
@@ -78,8 +92,7 @@ export function createFakeDeviceCalendar({ notifyChange }) {
       calendar.events.filter(
         event =>
           event.calendarId === calendarId &&
-          moment(event.start).isSameOrBefore(toMs) &&
-          moment(event.end).isSameOrAfter(fromMs),
+          isListed(event, fromMs - QUERY_MARGIN_MS, toMs + QUERY_MARGIN_MS),
       ),
     ),
     getEvent: guardRead(findEvent),
@@ -102,6 +115,13 @@ export function createFakeDeviceCalendar({ notifyChange }) {
     },
     setHasLocalSource(value) {
       hasLocalSource = value;
+    },
+    setCalendarHidden(id, isHidden) {
+      if (isHidden) {
+        hiddenCalendarIds.add(id);
+      } else {
+        hiddenCalendarIds.delete(id);
+      }
     },
     removeCalendar(id) {
       calendar.calendars = calendar.calendars.filter(entry => entry.id !== id);

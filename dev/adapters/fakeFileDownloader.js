@@ -53,17 +53,18 @@ export function createFakeFileDownloader({ notifyChange }) {
         credentials: 'include',
       });
       const responseHeaders = Object.fromEntries(response.headers);
-      // react-native-fs reports the start of a successful response only.
+      requestCount += 1;
+      const file = createFile('/cache', `${requestCount}.part`);
+      // react-native-fs writes no file for an error response.
       if (response.ok) {
         onStart?.({ headers: responseHeaders });
+        const bytes = await readBody(response, onProgress);
+        storeFile('cachedFiles', { ...file, bytes });
       }
-      const bytes = await readBody(response, response.ok ? onProgress : null);
-      requestCount += 1;
-      const file = createFile('/cache', `${requestCount}.part`, bytes);
       return {
         status: response.status,
         headers: responseHeaders,
-        path: storeFile('cachedFiles', file),
+        path: file.path,
       };
     },
     async deleteFile(path) {

@@ -1,0 +1,8 @@
+import { requireNativeModule } from 'expo';
+
+// Implemented in modules/web-storage.
+const nativeModule = requireNativeModule('PostbellWebStorage');
+
+export const webStorage = {
+  clearAll: () => nativeModule.clearAll(),
+};
