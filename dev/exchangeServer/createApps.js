@@ -1,5 +1,8 @@
 import cookieParser from 'cookie-parser';
+import cors from 'cors';
 import express from 'express';
+import { createPreviewRouter } from './createPreviewRouter';
+import { createStaticRouter } from './createStaticRouter';
 import { injectFault } from './middleware/injectFault';
 import { recordRequest } from './middleware/recordRequest';
 import { attachSession, requireSession } from './middleware/sessions';
@@ -12,7 +15,24 @@ import { createEntraRouter } from './signIn/createEntraRouter';
 import { createFrontEndRouter } from './signIn/createFrontEndRouter';
 import { createInterruptionRouter } from './signIn/createInterruptionRouter';
 import { createLanguageRouter } from './signIn/createLanguageRouter';
+import { createPageApiRouter } from './webMail/createPageApiRouter';
 import { createWebMailRouter } from './webMail/createWebMailRouter';
+
+/** Lets the preview read what a phone's HTTP client can. */
+function allowPreviewOrigin({ previewOrigin }) {
+  return cors({
+    // A browser sends the origin "null" after a redirect to another origin.
+    origin: previewOrigin ? [previewOrigin, 'null'] : false,
+    credentials: true,
+    maxAge: 600,
+    exposedHeaders: [
+      'Content-Disposition',
+      'Date',
+      'WWW-Authenticate',
+      'X-OWA-Version',
+    ],
+  });
+}
 
 /** `unrecordedRouters` bypass the request log, the latency and the faults. */
 function createApp(context, { unrecordedRouters = [], routers }) {
@@ -23,7 +43,9 @@ function createApp(context, { unrecordedRouters = [], routers }) {
   };
 
   return app.use(
+    allowPreviewOrigin(context),
     cookieParser(),
+    createStaticRouter(),
     ...unrecordedRouters,
     express.urlencoded(),
     express.text({ type: 'application/json' }),
@@ -34,8 +56,12 @@ function createApp(context, { unrecordedRouters = [], routers }) {
   );
 }
 
-export function createMailApp(context) {
+export function createMailApp(context, controls) {
   return createApp(context, {
+    unrecordedRouters: [
+      createPreviewRouter(context, controls),
+      createPageApiRouter(context),
+    ],
     routers: [
       attachSession(context),
       createFrontEndRouter(context),

@@ -1,3 +1,5 @@
+import { addSampleEvents } from './sampleData/addSampleEvents';
+import { addSampleMessages } from './sampleData/addSampleMessages';
 import { createServerState } from './state/createServerState';
 
 const MAILBOX_METHODS = [
@@ -40,6 +42,10 @@ export function createControls(context) {
 
   return {
     ...Object.fromEntries([...mailboxCommands, ...settingCommands]),
+    addSampleData() {
+      addSampleMessages(getUser().mailbox, context.getTime());
+      addSampleEvents(getUser().mailbox, context.getTime());
+    },
     setFault(faultName, { scope = 'all' } = {}) {
       Object.assign(context.settings, { faultName, faultScope: scope });
     },

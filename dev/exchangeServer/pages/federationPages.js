@@ -47,7 +47,7 @@ export function renderAdfsPage({ action, rejectedAttempt }) {
       >
       ${renderHiddenFields({ AuthMethod: 'FormsAuthentication' })}
     </form>
-    <script src="/static/signIn/adfs.js"></script>`;
+    <script type="module" src="/static/signIn/adfs.js"></script>`;
 
   return {
     title: 'Sign In',

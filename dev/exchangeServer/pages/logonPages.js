@@ -63,7 +63,7 @@ export function renderLogonPage({ destination, version, notice, isRejected }) {
       </div>
       ${renderHiddenFields({ isUtf8: '1' })}
     </form>
-    <script src="${resourcePath}/logon.js"></script>`;
+    <script type="module" src="${resourcePath}/logon.js"></script>`;
 
   return {
     title: 'Contoso Mail',

@@ -1,0 +1,106 @@
+/* global navigation */
+
+// The page's half of the preview's fake web view: it reports what a native web
+// view observes, and runs the commands that one can give.
+function connectWebView(previewOrigin) {
+  const nativeFetch = window.fetch;
+  let isReachable = true;
+  let isNavigationApproved = false;
+
+  function sendEvent(type, details) {
+    const page = {
+      url: location.href,
+      title: document.title,
+      canGoBack: navigation.canGoBack,
+      canGoForward: navigation.canGoForward,
+    };
+    parent.postMessage({ type, page, ...details }, previewOrigin);
+  }
+
+  const commands = {
+    ping: () => sendEvent('pong'),
+    goBack: () => navigation.canGoBack && navigation.back(),
+    setReachable(command) {
+      isReachable = command.isReachable;
+    },
+    runScript({ script }) {
+      const element = document.createElement('script');
+      element.textContent = script;
+      document.documentElement.append(element);
+      element.remove();
+    },
+    navigate({ targetUrl, navigationType }) {
+      const method = navigationType === 'push' ? 'assign' : navigationType;
+      isNavigationApproved = true;
+      location[method](targetUrl);
+      isNavigationApproved = false;
+    },
+  };
+
+  function handleNavigation(event) {
+    const { destination, navigationType, formData, cancelable } = event;
+    if (destination.sameDocument) {
+      return;
+    }
+    const targetUrl = destination.url;
+    const needsApproval =
+      !isNavigationApproved &&
+      !formData &&
+      ['push', 'replace'].includes(navigationType);
+    if (needsApproval) {
+      event.preventDefault();
+      sendEvent('navigationRequest', { targetUrl, navigationType });
+    } else if (!isReachable && cancelable) {
+      event.preventDefault();
+      sendEvent('navigationFailure', { targetUrl });
+    } else {
+      sendEvent('navigationStart', { targetUrl });
+    }
+  }
+
+  // New windows and other schemes do not reach the navigate event.
+  function handleClick(event) {
+    const link = event.target.closest('a[href]');
+    if (link?.target === '_blank') {
+      event.preventDefault();
+      window.open(link.href);
+    } else if (link && !link.protocol.startsWith('http')) {
+      event.preventDefault();
+      sendEvent('navigationRequest', {
+        targetUrl: link.href,
+        navigationType: 'push',
+      });
+    }
+  }
+
+  window.ReactNativeWebView = {
+    postMessage: data => sendEvent('message', { data: String(data) }),
+  };
+  window.open = url => {
+    sendEvent('openWindow', { targetUrl: new URL(url, location.href).href });
+    return null;
+  };
+  window.fetch = (...args) =>
+    isReachable
+      ? nativeFetch(...args)
+      : Promise.reject(new TypeError('Failed to fetch'));
+
+  addEventListener('message', ({ source, origin, data }) => {
+    if (source === parent && origin === previewOrigin) {
+      commands[data.type](data);
+    }
+  });
+  addEventListener('click', handleClick);
+  addEventListener('load', () => sendEvent('load'));
+  navigation.addEventListener('navigate', handleNavigation);
+  navigation.addEventListener('currententrychange', () =>
+    sendEvent('historyChange'),
+  );
+
+  const [{ responseStatus }] = performance.getEntriesByType('navigation');
+  sendEvent('commit', { statusCode: responseStatus });
+}
+
+if (parent !== window) {
+  connectWebView(document.currentScript.dataset.previewOrigin);
+}
