@@ -1,0 +1,82 @@
+const USER_STORE_NAMES = ['settings', 'mail', 'calendar', 'checks', 'account'];
+
+/** Removes everything that an account put on the phone. */
+export function createAccountEraser({
+  adapters,
+  stores,
+  sessionCookies,
+  calendarReconciler,
+  checkRunner,
+  downloads,
+}) {
+  const { alertScheduler, credentialStorage } = adapters;
+
+  const secretSteps = {
+    password: () => credentialStorage.deleteSecret('password'),
+    savedCookies: () => sessionCookies.deleteSavedCookies(),
+    cookies: () => adapters.cookieJar.clearCookies(),
+  };
+  const allSteps = {
+    ...secretSteps,
+    tasks: () => adapters.backgroundScheduler.stop(),
+    // This waits for a running reconciliation, so it precedes the alerts step.
+    copiedEvents: () => calendarReconciler.deleteAllCopies(),
+    alerts: () => alertScheduler.cancelAll(),
+    badge: () => alertScheduler.setBadgeCount(0),
+    webStorage: () => adapters.webStorage.clearAll(),
+    attachments: () => downloads.clearDownloads(),
+  };
+
+  async function runSteps(steps) {
+    const failedSteps = [];
+    for (const [name, runStep] of Object.entries(steps)) {
+      await runStep().catch(() => failedSteps.push(name));
+    }
+    return failedSteps;
+  }
+
+  /** Returns the names of the steps that failed. The caller holds the account lock. */
+  async function eraseAccount() {
+    stores.account.setState({ isErasePending: true });
+    const failedSteps = await runSteps(allSteps);
+    // The account record goes last, because it holds isErasePending.
+    USER_STORE_NAMES.forEach(name => stores[name].reset());
+    return failedSteps;
+  }
+
+  /** Returns the names of the steps that failed. */
+  function signOut() {
+    return checkRunner.runWithAccountLock(async () => {
+      const account = stores.account.getAccount();
+      stores.account.setState({ isErasePending: true });
+      if (account) {
+        await Promise.allSettled([sessionCookies.restoreCookies()]);
+        await Promise.allSettled([
+          sessionCookies.endServerSession(account.serverUrl),
+        ]);
+      }
+      stores.license.reset();
+      return eraseAccount();
+    });
+  }
+
+  /** Keeps the account and the open page, and deletes the saved password and cookies. */
+  async function disableAutoLogin() {
+    await secretSteps.password();
+    stores.account.updateAccount({ autoLogin: false });
+    await checkRunner.waitUntilIdle();
+    await secretSteps.savedCookies();
+  }
+
+  /** Finishes an interrupted sign-out, and removes the secrets that iOS keeps after an uninstall. */
+  async function eraseLeftovers() {
+    const { account, isErasePending } = stores.account.getState();
+    if (isErasePending) {
+      await signOut();
+    } else if (!account) {
+      await checkRunner.runWithAccountLock(() => runSteps(secretSteps));
+    }
+  }
+
+  return { eraseAccount, signOut, disableAutoLogin, eraseLeftovers };
+}

@@ -1,0 +1,197 @@
+import { createStore } from 'zustand/vanilla';
+import { getOrigin } from '../../utils/url';
+import { REQUEST_TIMEOUT_MS } from '../exchange/connection';
+import { buildFillScript } from '../webMail/pageScripts/fillScript';
+import { STOP_OBSERVER_SCRIPT } from '../webMail/pageScripts/observerScript';
+import { getSignInStep, getTrustedOrigins } from './signInStep';
+
+// How long an unrecognised page is given to redirect or to build its form.
+const SETTLE_DELAY_MS = 2500;
+
+/**
+ * The sign-in state machine of one web view, for Setup's Test and Web Mail.
+ *
+ * Phases: 'signingIn' (the page is covered), 'confirmOrigin', 'userAction' (the
+ * page is shown), 'inbox' and 'failed', which is final. `requestPassword`
+ * resolves to the password, or to null to leave the form to the user.
+ */
+export function createSignInFlow({
+  account,
+  isSetup,
+  requestPassword,
+  injectScript,
+}) {
+  const store = createStore(() => ({
+    phase: 'signingIn',
+    account,
+    pageOrigin: getOrigin(account.serverUrl),
+    hasLoadedPage: false,
+    progress: 0,
+    version: null,
+    submissions: [],
+    unconfirmedOrigin: null,
+    inboxOrigin: null,
+    failureCause: null,
+  }));
+  const { getState, setState } = store;
+  let currentPage = null;
+  let isRequestingPassword = false;
+  let timer;
+
+  function isFailed() {
+    return getState().phase === 'failed';
+  }
+
+  function enterPhase(phase, changes) {
+    if (isFailed()) {
+      return;
+    }
+    clearTimeout(timer);
+    if (phase === 'signingIn') {
+      timer = setTimeout(handleTimeout, REQUEST_TIMEOUT_MS);
+    }
+    // Leaving the Inbox starts a new sign-in.
+    const submissions =
+      getState().phase === 'inbox' ? [] : getState().submissions;
+    setState({ phase, inboxOrigin: null, submissions, ...changes });
+  }
+
+  function fail(failureCause, changes) {
+    enterPhase('failed', { failureCause, ...changes });
+  }
+
+  function handleTimeout() {
+    if (currentPage && getState().progress === 1) {
+      enterPhase('userAction');
+    } else {
+      fail('timeout');
+    }
+  }
+
+  function fillForm(password) {
+    const trustedOrigins = getTrustedOrigins(getState().account);
+    injectScript(
+      buildFillScript({ username: account.username, password, trustedOrigins }),
+    );
+  }
+
+  function submitForm(password) {
+    enterPhase('signingIn');
+    setState({ submissions: [...getState().submissions, currentPage] });
+    fillForm(password);
+  }
+
+  async function submitPassword() {
+    enterPhase('signingIn');
+    isRequestingPassword = true;
+    const password = await requestPassword();
+    isRequestingPassword = false;
+    if (isFailed()) {
+      return;
+    }
+    // The page can change while the password is being read.
+    if (getNextStep().type !== 'submitPassword') {
+      advance();
+    } else if (password === null) {
+      fillForm(null);
+      enterPhase('userAction');
+    } else {
+      submitForm(password);
+    }
+  }
+
+  const stepHandlers = {
+    wait: () => getState().phase === 'signingIn' && enterPhase('signingIn'),
+    showPage: () => enterPhase('userAction'),
+    confirmOrigin: ({ origin }) =>
+      enterPhase('confirmOrigin', { unconfirmedOrigin: origin }),
+    submitUsername: () => submitForm(null),
+    submitPassword,
+    fail: ({ cause, version = null }) => fail(cause, { version }),
+    inbox: ({ origin, version }) => {
+      injectScript(STOP_OBSERVER_SCRIPT);
+      if (getState().phase !== 'inbox') {
+        enterPhase('inbox', { inboxOrigin: origin, version });
+      }
+    },
+  };
+
+  function getNextStep() {
+    const { phase, submissions } = getState();
+    return getSignInStep(currentPage, {
+      account: getState().account,
+      isSetup,
+      submissions: phase === 'inbox' ? [] : submissions,
+    });
+  }
+
+  function advance() {
+    const step = getNextStep();
+    const applyStep = () => stepHandlers[step.type](step);
+    // Once signed in, any other page on the mail origin is the user's own navigation.
+    if (getState().phase === 'inbox' && step.type === 'showPage') {
+      return;
+    }
+    if (step.shouldSettle) {
+      clearTimeout(timer);
+      timer = setTimeout(applyStep, SETTLE_DELAY_MS);
+    } else {
+      applyStep();
+    }
+  }
+
+  function handlePage(page) {
+    if (isFailed()) {
+      return;
+    }
+    currentPage = page;
+    setState({
+      pageOrigin: page.origin,
+      hasLoadedPage: true,
+      version: getState().version ?? page.resourceVersion,
+    });
+    if (!isRequestingPassword) {
+      advance();
+    }
+  }
+
+  function handleProgress(progress) {
+    setState({ progress });
+    if (progress < 1) {
+      stepHandlers.wait();
+    }
+  }
+
+  /** Covers the page before a sign-in form can appear in it. */
+  function handleSignInNavigation(pageOrigin) {
+    if (getState().phase === 'inbox') {
+      enterPhase('signingIn');
+    }
+    setState({ pageOrigin });
+  }
+
+  function confirmOrigin() {
+    const { account: currentAccount, unconfirmedOrigin } = getState();
+    const signInOrigins = [...currentAccount.signInOrigins, unconfirmedOrigin];
+    enterPhase('signingIn', { account: { ...currentAccount, signInOrigins } });
+    advance();
+  }
+
+  function hasSubmittedPassword() {
+    const { phase, submissions } = getState();
+    return (
+      phase !== 'inbox' && submissions.some(({ form }) => form.hasPassword)
+    );
+  }
+
+  enterPhase('signingIn');
+  return {
+    store,
+    handlePage,
+    handleProgress,
+    handleSignInNavigation,
+    confirmOrigin,
+    hasSubmittedPassword,
+    fail,
+  };
+}

@@ -1,0 +1,215 @@
+import { createStore } from 'zustand/vanilla';
+import { getViewUrl } from '../exchange/owaUrls';
+import { createWebPage } from './webPage';
+
+// A content process that ends again within this time is not reloaded.
+const CRASH_LOOP_WINDOW_MS = 30000;
+
+/** The page of the Web Mail screen: when it loads, signs in and is replaced. */
+export function createWebMail({
+  adapters,
+  stores,
+  signInGuard,
+  sessionCookies,
+  checkRunner,
+  webSignIn,
+  links,
+}) {
+  const { appState, deviceInfo } = adapters;
+  const store = createStore(() => ({ page: null }));
+  const getPage = () => store.getState().page;
+  const isOnline = () => stores.runtime.getState().isOnline;
+  let isStarted = false;
+  let loadCount = 0;
+  let pendingView = null;
+  let hasSignedOut = false;
+  let lastCrashAt = -Infinity;
+
+  function waitUntilActive() {
+    return new Promise(resolve => {
+      if (appState.isActive()) {
+        resolve();
+        return;
+      }
+      const unsubscribe = appState.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  function canLoad() {
+    const account = stores.account.getAccount();
+    return (
+      isStarted &&
+      account !== null &&
+      account.status !== 'authFailed' &&
+      !stores.runtime.getState().isAccountLocked
+    );
+  }
+
+  function closePage() {
+    loadCount += 1;
+    getPage()?.fail('closed');
+    store.setState({ page: null });
+  }
+
+  async function requestPassword(page, attempt) {
+    await waitUntilActive();
+    await checkRunner.waitUntilIdle();
+    if (page.store.getState().phase === 'failed') {
+      return null;
+    }
+    if (hasSignedOut) {
+      page.fail('signedOut');
+      return null;
+    }
+    // A check has signed in since this page loaded, and a new view shares its session.
+    if (
+      signInGuard.getBackgroundAttemptCount() !== attempt.backgroundAttemptCount
+    ) {
+      loadPage();
+      return null;
+    }
+    const { password = null, refusal } = await signInGuard.beginAttempt(
+      'webView',
+      attempt,
+    );
+    // A tap allows one attempt.
+    attempt.isUserRequested = false;
+    if (refusal === 'attemptsExhausted' || refusal === 'passwordMissing') {
+      page.fail(refusal);
+    }
+    return password;
+  }
+
+  function takePendingUrl() {
+    const view = pendingView ?? { view: 'inbox' };
+    pendingView = null;
+    return getViewUrl(stores.account.getAccount().serverUrl, view);
+  }
+
+  function handlePhaseChange(page, phase) {
+    if (phase === 'inbox') {
+      hasSignedOut = false;
+      if (deviceInfo.platform === 'android') {
+        page.clearHistory();
+      }
+      if (pendingView) {
+        page.openUrl(takePendingUrl());
+      }
+    }
+    if (phase === 'userAction' && hasSignedOut) {
+      page.fail('signedOut');
+    } else if (phase !== 'signingIn') {
+      webSignIn.handlePhase(page);
+    }
+  }
+
+  function handleSignOut() {
+    hasSignedOut = true;
+    webSignIn.handleSignOut();
+  }
+
+  async function loadPage({ isUserRequested = false } = {}) {
+    closePage();
+    const loadNumber = loadCount;
+    // iOS can mount the screens during a background launch.
+    await waitUntilActive();
+    if (canLoad()) {
+      // Without the saved cookies the page asks for a sign-in, which is handled.
+      await Promise.allSettled([sessionCookies.restoreCookies()]);
+    }
+    if (loadNumber !== loadCount || !canLoad()) {
+      return;
+    }
+    const attempt = {
+      isUserRequested,
+      backgroundAttemptCount: signInGuard.getBackgroundAttemptCount(),
+    };
+    const page = createWebPage({
+      account: stores.account.getAccount(),
+      url: takePendingUrl(),
+      isSetup: false,
+      requestPassword: () => requestPassword(page, attempt),
+      isOnline,
+      onLink: links.handleLink,
+      onSignOut: handleSignOut,
+    });
+    page.store.subscribe(
+      ({ phase }, previous) =>
+        phase !== previous.phase && handlePhaseChange(page, phase),
+    );
+    if (!isOnline()) {
+      page.fail('offline');
+    }
+    store.setState({ page });
+  }
+
+  /** The user's own request to sign in, which overrides a sign-out and the attempt limit. */
+  function signIn() {
+    hasSignedOut = false;
+    return loadPage({ isUserRequested: true });
+  }
+
+  function reloadPage() {
+    const page = getPage();
+    if (page?.store.getState().phase !== 'inbox') {
+      loadPage();
+    } else if (isOnline()) {
+      page.webViewRef.current.reload();
+    }
+  }
+
+  /** Shows `{ view, itemId }` now, or once the Inbox has been reached. */
+  function showView(view) {
+    pendingView = view;
+    const phase = getPage()?.store.getState().phase;
+    if (phase === 'inbox') {
+      getPage().openUrl(takePendingUrl());
+    } else if (phase === 'failed') {
+      loadPage();
+    }
+  }
+
+  function handleProcessEnd(page) {
+    // iOS also reports this for a view that is being removed.
+    if (page !== getPage() || page.store.getState().phase === 'failed') {
+      return;
+    }
+    if (Date.now() - lastCrashAt < CRASH_LOOP_WINDOW_MS) {
+      page.fail('crashed');
+    } else {
+      lastCrashAt = Date.now();
+      loadPage();
+    }
+  }
+
+  function handleRuntimeChange(state, previous) {
+    const failureCause = getPage()?.store.getState().failureCause;
+    const hasReconnected = state.isOnline && !previous.isOnline;
+    if (state.isAccountLocked !== previous.isAccountLocked) {
+      hasSignedOut = false;
+      loadPage();
+    } else if (
+      hasReconnected &&
+      ['offline', 'network', 'hostNotFound', 'timeout'].includes(failureCause)
+    ) {
+      loadPage();
+    }
+  }
+
+  /** Keeps a page loaded until the returned function is called. */
+  function start() {
+    isStarted = true;
+    const unsubscribe = stores.runtime.subscribe(handleRuntimeChange);
+    loadPage();
+    return () => {
+      isStarted = false;
+      unsubscribe();
+      closePage();
+    };
+  }
+
+  return { store, start, signIn, reloadPage, showView, handleProcessEnd };
+}
