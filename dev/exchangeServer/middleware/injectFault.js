@@ -10,6 +10,9 @@ import { PATHS, SESSION_LIMIT_URL } from '../urls';
 const OVERSIZED_LENGTH = 11 * 1024 * 1024;
 const TRUNCATED_BODY = '{"Body":{"ResponseMessages":{"Items":[{"RootFolder":{';
 
+// These answer with JSON, which a page load never receives.
+const JSON_FAULT_NAMES = ['truncated', 'throttled', 'oversized'];
+
 function isServiceCall(request) {
   return request.path.toLowerCase() === PATHS.service;
 }
@@ -70,7 +73,10 @@ const FAULT_HANDLERS = {
 export function injectFault(context) {
   return (request, response, next) => {
     const { faultName, faultScope } = context.settings;
-    if (!faultName || !SCOPE_FILTERS[faultScope](request)) {
+    const isExempt =
+      JSON_FAULT_NAMES.includes(faultName) &&
+      request.get('Sec-Fetch-Mode') === 'navigate';
+    if (!faultName || isExempt || !SCOPE_FILTERS[faultScope](request)) {
       return next();
     }
     FAULT_HANDLERS[faultName](request, response, next);

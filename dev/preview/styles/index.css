@@ -1,0 +1,5 @@
+@import './layout.css';
+@import './systemUi.css';
+@import './timePicker.css';
+@import './panel.css';
+@import './controls.css';

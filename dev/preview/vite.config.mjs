@@ -1,0 +1,13 @@
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+export default defineConfig({
+  root: import.meta.dirname,
+  logLevel: 'warn',
+  plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  build: {
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
+});
