@@ -1,6 +1,12 @@
+import { createRequire } from 'node:module';
 import { createServer } from 'vite';
-import { startExchangeServer } from '../exchangeServer/startExchangeServer.js';
-import { TEST_LOGIN } from '../exchangeServer/testLogins.js';
+
+// tsx compiles .js files to CommonJS, whose exports Node 20 cannot import by name.
+const require = createRequire(import.meta.url);
+const {
+  startExchangeServer,
+} = require('../exchangeServer/startExchangeServer');
+const { TEST_LOGIN } = require('../exchangeServer/testLogins');
 
 const port = Number(process.env.PORT ?? 18090);
 const previewOrigin = `http://localhost:${port}`;
