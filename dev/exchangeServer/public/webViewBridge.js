@@ -1,5 +1,24 @@
 /* global navigation */
 
+// In a web view the page is the top frame. An iframe's `window.top` cannot be
+// redefined, so an injected script gets a proxy of the window instead.
+function runAsTopFrame(script) {
+  const selfNames = ['window', 'self', 'top', 'parent'];
+  const windowProxy = new Proxy(
+    {},
+    {
+      get(_, key) {
+        const value = selfNames.includes(key) ? windowProxy : window[key];
+        const isMethod = typeof value === 'function' && !value.prototype;
+        return isMethod ? value.bind(window) : value;
+      },
+      set: (_, key, value) => Reflect.set(window, key, value),
+    },
+  );
+  // eslint-disable-next-line no-new-func
+  new Function(...selfNames, script)(...selfNames.map(() => windowProxy));
+}
+
 // The page's half of the preview's fake web view: it reports what a native web
 // view observes, and runs the commands that one can give.
 function connectWebView(previewOrigin) {
@@ -23,12 +42,7 @@ function connectWebView(previewOrigin) {
     setReachable(command) {
       isReachable = command.isReachable;
     },
-    runScript({ script }) {
-      const element = document.createElement('script');
-      element.textContent = script;
-      document.documentElement.append(element);
-      element.remove();
-    },
+    runScript: ({ script }) => runAsTopFrame(script),
     navigate({ targetUrl, navigationType }) {
       const method = navigationType === 'push' ? 'assign' : navigationType;
       isNavigationApproved = true;
