@@ -30,15 +30,15 @@ function connectWebView(previewOrigin) {
     const page = {
       url: location.href,
       title: document.title,
-      canGoBack: navigation.canGoBack,
       canGoForward: navigation.canGoForward,
     };
-    parent.postMessage({ type, page, ...details }, previewOrigin);
+    const historyIndex = navigation.currentEntry?.index ?? 0;
+    parent.postMessage({ type, page, historyIndex, ...details }, previewOrigin);
   }
 
   const commands = {
     ping: () => sendEvent('pong'),
-    goBack: () => navigation.canGoBack && navigation.back(),
+    goBack: () => navigation.back(),
     setReachable(command) {
       isReachable = command.isReachable;
     },

@@ -94,8 +94,6 @@ body.has-system-bars {
   #screen {
     width: 390px;
     border-radius: 38px;
-    outline: 2px solid #11191e;
-    outline-offset: -1px;
     box-shadow:
       0 0 0 9px #11191e,
       0 0 0 11px #47555e,

@@ -10,9 +10,10 @@
   font-weight: 500;
   pointer-events: none;
 
-  /* Two blended layers give a grey that contrasts with whatever is below. */
-  &[data-layer='desaturate'] {
-    mix-blend-mode: saturation;
+  /* Two blended layers give white on a dark backdrop and black on a light one. */
+  &[data-layer='darken'] {
+    color: #808080;
+    mix-blend-mode: color-burn;
   }
 
   &[data-layer='invert'] {

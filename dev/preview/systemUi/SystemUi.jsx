@@ -43,7 +43,7 @@ export default function SystemUi({ phone }) {
       {phone.getAppStatus() !== 'foreground' && (
         <HomeScreen phone={phone} time={time} />
       )}
-      <StatusBar phone={phone} time={time} layer="desaturate" />
+      <StatusBar phone={phone} time={time} layer="darken" />
       <StatusBar phone={phone} time={time} layer="invert" />
       <div className="home-indicator" />
     </>

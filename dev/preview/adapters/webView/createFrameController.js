@@ -10,6 +10,8 @@ export function createFrameController({ host, getFrameWindow, getProps }) {
   let page = null;
   let requestedUrl = null;
   let isAwaitingCommit = false;
+  let historyIndex = 0;
+  let firstHistoryIndex = 0;
   let pingTimer;
 
   const describeTarget = url => ({ ...BLANK_PAGE, ...page, url });
@@ -92,9 +94,17 @@ export function createFrameController({ host, getFrameWindow, getProps }) {
   function handleMessage({ source, data }) {
     if (source === getFrameWindow() && data?.page) {
       clearTimeout(pingTimer);
-      page = data.page;
+      historyIndex = data.historyIndex;
+      // The index restarts when the frame changes origin.
+      firstHistoryIndex = Math.min(firstHistoryIndex, historyIndex);
+      page = { ...data.page, canGoBack: historyIndex > firstHistoryIndex };
       pageEventHandlers[data.type]?.(data);
     }
+  }
+
+  function clearHistory() {
+    firstHistoryIndex = historyIndex;
+    page &&= { ...page, canGoBack: false };
   }
 
   function endContentProcess() {
@@ -148,7 +158,8 @@ export function createFrameController({ host, getFrameWindow, getProps }) {
 
     refMethods: {
       injectJavaScript: script => sendCommand('runScript', { script }),
-      goBack: () => sendCommand('goBack'),
+      goBack: () => page?.canGoBack && sendCommand('goBack'),
+      ...(host.platform === 'android' && { clearHistory }),
       reload: () =>
         loadUrl(page?.url ?? requestedUrl ?? getProps().source.uri, 'reload'),
     },
