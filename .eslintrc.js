@@ -55,7 +55,7 @@ module.exports = {
   ignorePatterns: ['build/', 'coverage/', '!.*.js'],
   overrides: [
     restrictImports(['src/**'], sourceRestrictions),
-    restrictImports(['index.js', 'src/adapters/**'], [developmentCode]),
+    restrictImports(['./index.js', 'src/adapters/**'], [developmentCode]),
     restrictImports(
       ['src/components/**', 'src/hooks/**'],
       [...sourceRestrictions, screens],
@@ -73,7 +73,7 @@ module.exports = {
       excludedFiles: ['dev/phone/**'],
     },
     {
-      files: ['src/**', 'index.js'],
+      files: ['src/**', './index.js'],
       rules: {
         'no-console': 'error',
         // React Native's versions misread hosts or depend on JS timers.

@@ -2,13 +2,38 @@ const REACT_NATIVE_DIRECTORIES = ['adapters', 'screens'].map(
   directory => `<rootDir>/test/${directory}/`,
 );
 
+// These packages are published without a CommonJS build.
+const transformIgnorePatterns = [
+  'node_modules/(?!(@?react-native|@react-navigation|@gorhom|toastify-react-native|standard-navigation|content-disposition))',
+];
+
+// The date rules run once in each zone.
+const TIME_ZONES = [
+  'UTC',
+  'Europe/Berlin',
+  'America/Los_Angeles',
+  'Asia/Kolkata',
+  'Pacific/Auckland',
+];
+const DATE_RULES_DIRECTORY = '<rootDir>/test/dateRules/';
+
 module.exports = {
   testTimeout: 60000,
   projects: [
+    ...TIME_ZONES.map(timeZone => ({
+      displayName: timeZone,
+      testMatch: [`${DATE_RULES_DIRECTORY}*.test.js`],
+      testEnvironment: './test/support/TimeZoneEnvironment.js',
+      testEnvironmentOptions: { timeZone },
+    })),
     {
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.js'],
-      testPathIgnorePatterns: REACT_NATIVE_DIRECTORIES,
+      testPathIgnorePatterns: [
+        ...REACT_NATIVE_DIRECTORIES,
+        DATE_RULES_DIRECTORY,
+      ],
+      transformIgnorePatterns,
     },
     {
       displayName: 'react-native',
@@ -22,9 +47,7 @@ module.exports = {
         '\\.jsx$': 'babel-jest',
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },
-      transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|@gorhom|toastify-react-native|standard-navigation))',
-      ],
+      transformIgnorePatterns,
     },
   ],
 };

@@ -44,6 +44,7 @@ export function createAccountTest({
   const store = createStore(() => ({
     stage: null,
     serverUrl: null,
+    autoLogin: false,
     page: null,
   }));
   let abortController = null;
@@ -161,7 +162,11 @@ export function createAccountTest({
   async function runTest(input) {
     abortController = new AbortController();
     const { signal } = abortController;
-    store.setState({ stage: 'signIn', serverUrl: input.serverUrl });
+    store.setState({
+      stage: 'signIn',
+      serverUrl: input.serverUrl,
+      autoLogin: input.autoLogin,
+    });
     const result = await checkRunner
       .runWithAccountLock(() => testAndSave(input, signal))
       .catch(() => ({ failure: { cause: 'deviceError' } }));

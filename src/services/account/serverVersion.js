@@ -1,6 +1,10 @@
 export const OFFICE_365_VERSION = '15.20';
 const EXCHANGE_2016_VERSION = '15.1';
 
+// Before sign-in, only the paths of the page's resources show the version.
+export const RESOURCE_VERSION_PATTERN =
+  /\/owa\/(?:auth\/)?(\d+\.\d+)\.\d[\d.]*\//i;
+
 const PRODUCT_NAMES = {
   8: 'Exchange 2007',
   14: 'Exchange 2010',

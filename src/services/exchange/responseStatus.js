@@ -65,7 +65,10 @@ export function classifyPage(response, accountOrigin) {
       pageType: pathType === 'authentication' ? 'signIn' : 'userAction',
     };
   }
-  return { pageType: 'other' };
+  // Exchange always redirects from its form's target, so something else answered.
+  return pathType === 'authentication'
+    ? { errorCode: 'invalidResponse' }
+    : { pageType: 'other' };
 }
 
 /** Tells whether `url` is where Exchange sends a browser after a wrong password. */

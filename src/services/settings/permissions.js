@@ -6,6 +6,10 @@ const PERMISSION_BY_SETTING = {
   calendarCopy: 'calendar',
 };
 
+export function canShowAlerts({ isAllowed, blockedKinds }, kind) {
+  return isAllowed && !blockedKinds.includes(kind);
+}
+
 /** Reads what the phone allows, and turns on the settings that need a permission. */
 export function createPermissions({ adapters, stores, updateSettings }) {
   const { alertScheduler, backgroundScheduler, deviceCalendar } = adapters;

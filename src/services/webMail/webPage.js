@@ -99,6 +99,15 @@ export function createWebPage({
     }
   }
 
+  // iOS cancels a response that it cannot show and reports it here.
+  function handleFileDownload(fileUrl) {
+    const isOnMailOrigin = getAction({ url: fileUrl }) === 'load';
+    onLink?.(
+      isOnMailOrigin ? 'download' : getAction({ url: fileUrl }),
+      fileUrl,
+    );
+  }
+
   // Android does not ask before a POST, so its result is seen only here.
   function handleNavigationState(state) {
     currentUrl = state.url;
@@ -165,6 +174,7 @@ export function createWebPage({
     fail: flow.fail,
     handleProgress: flow.handleProgress,
     handleRequest,
+    handleFileDownload,
     handleNavigationState,
     handleMessage,
     handleLoadError,

@@ -1,3 +1,4 @@
+import { RESOURCE_VERSION_PATTERN } from '../../account/serverVersion';
 import { CANARY_NAME } from '../../exchange/owaUrls';
 import { buildInboxFolderRequest } from '../../exchange/requests';
 import { SIGN_IN_FORM_SOURCE } from './signInForm';
@@ -21,7 +22,7 @@ const OBSERVER_SOURCE = String.raw`
   function findResourceVersion() {
     const resources = document.querySelectorAll('link[href], script[src], img[src], style');
     const markup = Array.from(resources, element => element.outerHTML).join();
-    const match = markup.match(/\/owa\/(?:auth\/)?(\d+\.\d+)\.\d+[\d.]*\//i);
+    const match = markup.match(${RESOURCE_VERSION_PATTERN});
     return match && match[1];
   }
 
