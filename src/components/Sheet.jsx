@@ -1,0 +1,124 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useTheme } from '@react-navigation/native';
+import { useContext, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '../hooks/useBackHandler';
+import { radius, size, spacing } from '../theme/metrics';
+import AppText from './AppText';
+import { SheetCountContext } from './SheetProvider';
+
+const SHEET_PADDING = 20;
+
+function Backdrop(props) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close"
+      accessibilityHint=""
+    />
+  );
+}
+
+// The library's own background and handle present themselves as sliders.
+function Background({ style }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[style, styles.background, { backgroundColor: colors.card }]}
+    />
+  );
+}
+
+function Handle() {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handleArea}>
+      <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+    </View>
+  );
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export default function Sheet({ title, subtitle, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const setSheetCount = useContext(SheetCountContext);
+  const modalRef = useRef(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current.present();
+    setSheetCount(count => count + 1);
+    return () => setSheetCount(count => count - 1);
+  }, [setSheetCount]);
+
+  useBackHandler(() => {
+    onClose();
+    return true;
+  });
+
+  // The library also calls this after the closing animation of an unmounted sheet.
+  function handleDismiss() {
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.page}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={handleDismiss}
+      style={{ marginHorizontal: Math.max(0, width - size.contentWidth) / 2 }}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + SHEET_PADDING },
+          ]}
+        >
+          <View>
+            <AppText role="heading" aria-level={2} variant="title">
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="caption" color="textSecondary">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    pointerEvents: 'none',
+  },
+  handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: 14 },
+  handle: { width: 36, height: 4, borderRadius: radius.pill, opacity: 0.6 },
+  content: { gap: spacing.gap, paddingHorizontal: SHEET_PADDING },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { radius } from '../../theme/metrics';
+import AppText from '../AppText';
+import ToggleButton from '../ToggleButton';
+
+const DAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+export default function DayToggles({ label, days, onChange }) {
+  function toggleDay(day) {
+    onChange(
+      days.includes(day)
+        ? days.filter(otherDay => otherDay !== day)
+        : [...days, day].sort(),
+    );
+  }
+
+  return (
+    <View role="group" aria-label={label}>
+      <AppText variant="label">{label}</AppText>
+      <View style={styles.days}>
+        {DAYS_FROM_MONDAY.map(day => (
+          <ToggleButton
+            key={day}
+            role="checkbox"
+            aria-label={DAY_NAMES[day]}
+            accessibilityHint={label}
+            label={DAY_NAMES[day][0]}
+            isOn={days.includes(day)}
+            cornerRadius={radius.pill}
+            onPress={() => toggleDay(day)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: 2,
+    marginHorizontal: -6,
+  },
+});
