@@ -7,9 +7,9 @@ import {
 } from '@notifee/react-native';
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
+import { lightColors } from '../theme/colors';
 
-const ICON_COLOR = '#284758';
-const LIGHT = { color: '#F5B73D', onMs: 500, offMs: 2500 };
+const LIGHT = { color: lightColors.accent, onMs: 500, offMs: 2500 };
 
 const ALERT_KINDS = {
   mail: { channelName: 'New mail', category: AndroidCategory.EMAIL },
@@ -82,7 +82,7 @@ function buildAndroidContent(alert) {
       channelId: buildChannel(alert).id,
       category: ALERT_KINDS[kind].category,
       smallIcon: 'ic_notification',
-      color: ICON_COLOR,
+      color: lightColors.brand,
       visibility: AndroidVisibility.PRIVATE,
       showTimestamp: true,
       onlyAlertOnce: isSilent,
