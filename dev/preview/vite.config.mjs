@@ -5,9 +5,4 @@ export default defineConfig({
   root: import.meta.dirname,
   logLevel: 'warn',
   plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
-  build: {
-    emptyOutDir: true,
-    chunkSizeWarningLimit: 4000,
-    rolldownOptions: { checks: { bundlerTimings: false } },
-  },
 });

@@ -10,6 +10,7 @@ export const DEFAULT_SETTINGS = {
   hasCertificateError: false,
   hasFileViewer: true,
   hasSystemBars: false,
+  isFullScreen: false,
   languageTag: 'en-GB',
   uses24HourClock: true,
 };
@@ -44,6 +45,7 @@ function applySettings(device, settings) {
   device.deviceInfo.setLocale({ languageTag, uses24HourClock });
   device.networkMonitor.setOnline(settings.isOnline);
   document.body.classList.toggle('has-system-bars', settings.hasSystemBars);
+  document.body.classList.toggle('is-full-screen', settings.isFullScreen);
 }
 
 /** Presents the switches of the fake adapters as one flat object. */

@@ -78,9 +78,9 @@ body.has-system-bars {
   --system-bar-display: flex;
 }
 
-/* Smaller windows, tablets and landscape phones included, show the app alone. */
+/* A smaller window shows the app alone. */
 @media (min-width: 860px) and (min-height: 520px) {
-  body {
+  body:not(.is-full-screen) {
     --screen-height: min(844px, 100dvh - 40px);
     --status-bar-height: 44px;
     --home-bar-height: 20px;
@@ -89,18 +89,18 @@ body.has-system-bars {
     gap: 44px;
     padding: 0 16px 0 32px;
     background: light-dark(#dde3e7, #080d10);
-  }
 
-  #screen {
-    width: 390px;
-    border-radius: 38px;
-    box-shadow:
-      0 0 0 9px #11191e,
-      0 0 0 11px #47555e,
-      0 18px 48px rgb(0 0 0 / 30%);
-  }
+    #screen {
+      width: 390px;
+      border-radius: 38px;
+      box-shadow:
+        0 0 0 9px #11191e,
+        0 0 0 11px #47555e,
+        0 18px 48px rgb(0 0 0 / 30%);
+    }
 
-  #panel {
-    display: block;
+    #panel {
+      display: block;
+    }
   }
 }

@@ -12,7 +12,8 @@ export async function servePreviewBuild() {
   const { build } = await import('vite');
   await build({
     root: path.join(PROJECT_DIRECTORY, 'dev/preview'),
-    build: { outDir },
+    logLevel: 'error',
+    build: { outDir, emptyOutDir: true },
   });
   const server = await listenOnLoopback(express().use(express.static(outDir)));
 
