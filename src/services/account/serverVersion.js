@@ -3,7 +3,7 @@ const EXCHANGE_2016_VERSION = '15.1';
 
 // Before sign-in, only the paths of the page's resources show the version.
 export const RESOURCE_VERSION_PATTERN =
-  /\/owa\/(?:auth\/)?(\d+\.\d+)\.\d[\d.]*\//i;
+  /\/owa\/(?:auth\/|prem\/)?(\d+\.\d+)\.\d[\d.]*\//i;
 
 const PRODUCT_NAMES = {
   8: 'Exchange 2007',

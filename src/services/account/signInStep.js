@@ -14,13 +14,13 @@ function isConfirmable(origin, account) {
   );
 }
 
-function getInboxVersion({ origin, pathname, mailboxVersion, hasInputs }) {
-  // Office 365 has no canary. Before its redirect to sign-in it shows an empty page.
-  const isOffice365Inbox =
-    isOffice365Origin(origin) &&
+// Office 365 has no canary, and shows an empty page before it redirects to sign-in.
+function isOffice365Inbox({ origin, pathname, resourceVersion, hasInputs }) {
+  return (
+    (isOffice365Origin(origin) || resourceVersion === OFFICE_365_VERSION) &&
     getPathType(pathname) === 'office365Mailbox' &&
-    hasInputs;
-  return isOffice365Inbox ? OFFICE_365_VERSION : mailboxVersion;
+    hasInputs
+  );
 }
 
 function isRejection(page, submissions) {
@@ -100,7 +100,9 @@ function getUnknownPageStep(page, { account, isSetup, submissions }) {
  */
 export function getSignInStep(page, context) {
   const { account, isSetup, submissions } = context;
-  const inboxVersion = getInboxVersion(page);
+  const inboxVersion = isOffice365Inbox(page)
+    ? OFFICE_365_VERSION
+    : page.mailboxVersion;
   const version = inboxVersion ?? page.resourceVersion;
   if (isSetup && version && !isSupportedVersion(version)) {
     return { type: 'fail', cause: 'wrongVersion', version };
