@@ -35,8 +35,13 @@ export function createCalendarStore(keyValueStorage) {
       v.object({
         contentKeys: v.array(v.string()),
         existingIds: v.array(v.string()),
+        // The copies lie within this range.
+        start: timestampSchema,
+        end: timestampSchema,
       }),
     ),
+    // Until then, the Postbell calendar may hold the copies of an earlier install.
+    hasUsedDefaultCalendar: v.fallback(v.boolean(), false),
     copyProblem: defaultToNull(
       v.picklist(['permissionDenied', 'targetMissing']),
     ),

@@ -31,8 +31,9 @@ export function createPersistedStore(keyValueStorage, name, fields) {
   );
 
   function reset() {
-    store.setState(v.getFallbacks(schema));
     store.persist.clearStorage();
+    // Unlike setState, this restores the defaults without writing a record.
+    store.persist.rehydrate();
   }
 
   return { ...store, reset };

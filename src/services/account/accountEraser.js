@@ -18,13 +18,14 @@ export function createAccountEraser({
   };
   const allSteps = {
     ...secretSteps,
-    tasks: () => adapters.backgroundScheduler.stop(),
     // This waits for a running reconciliation, so it precedes the alerts step.
     copiedEvents: () => calendarReconciler.deleteAllCopies(),
     alerts: () => alertScheduler.cancelAll(),
     badge: () => alertScheduler.setBadgeCount(0),
     webStorage: () => adapters.webStorage.clearAll(),
     attachments: () => downloads.clearDownloads(),
+    // Last, so that the background task can finish an interrupted sign-out.
+    tasks: () => adapters.backgroundScheduler.stop(),
   };
 
   async function runSteps(steps) {
@@ -46,9 +47,10 @@ export function createAccountEraser({
 
   /** Returns the names of the steps that failed. */
   function signOut() {
+    // Saved before the wait for a running check, during which the process can end.
+    stores.account.setState({ isErasePending: true });
     return checkRunner.runWithAccountLock(async () => {
       const account = stores.account.getAccount();
-      stores.account.setState({ isErasePending: true });
       if (account) {
         await Promise.allSettled([sessionCookies.restoreCookies()]);
         await Promise.allSettled([
@@ -68,13 +70,18 @@ export function createAccountEraser({
     await secretSteps.savedCookies();
   }
 
-  /** Finishes an interrupted sign-out, and removes the secrets that iOS keeps after an uninstall. */
+  /**
+   * Finishes an interrupted sign-out or `disableAutoLogin`, and removes the
+   * secrets that iOS keeps after an uninstall.
+   */
   async function eraseLeftovers() {
     const { account, isErasePending } = stores.account.getState();
     if (isErasePending) {
       await signOut();
     } else if (!account) {
       await checkRunner.runWithAccountLock(() => runSteps(secretSteps));
+    } else if (!account.autoLogin) {
+      await Promise.allSettled([secretSteps.savedCookies()]);
     }
   }
 

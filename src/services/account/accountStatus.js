@@ -1,17 +1,33 @@
+import { Mutex } from 'async-mutex';
 import { ACCOUNT_ALERT_ID, buildAccountAlert } from '../alerts/accountAlert';
 
 /** Stops and resumes an account's checks, and tells the user once when they stop. */
 export function createAccountStatus({ adapters, stores, sessionCookies }) {
   const { alertScheduler, cookieJar } = adapters;
   const { getAccount, updateAccount } = stores.account;
+  const mutex = new Mutex();
+
+  function isAlertPending() {
+    const { account, isErasePending } = stores.account.getState();
+    return account?.isAlertPending && !isErasePending;
+  }
+
+  async function postAlertOnce() {
+    const shownAlerts = await alertScheduler.getShownAlerts();
+    if (!isAlertPending()) {
+      return;
+    }
+    const alert = buildAccountAlert(getAccount(), stores.settings.getState());
+    // An earlier process may have posted it and ended before saving.
+    if (!shownAlerts.some(({ data }) => data.reason === alert.data.reason)) {
+      await alertScheduler.post(alert);
+    }
+    updateAccount({ isAlertPending: false });
+  }
 
   async function postPendingAlert() {
-    const account = getAccount();
-    if (account?.isAlertPending) {
-      await alertScheduler.post(
-        buildAccountAlert(account, stores.settings.getState()),
-      );
-      updateAccount({ isAlertPending: false });
+    if (isAlertPending()) {
+      await mutex.runExclusive(postAlertOnce);
     }
   }
 

@@ -41,6 +41,6 @@ export function buildAccountAlert(account, settings) {
     title,
     body,
     isLightOn: settings.ledBlink,
-    data: { destination },
+    data: { destination, reason },
   };
 }

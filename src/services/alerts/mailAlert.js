@@ -23,6 +23,11 @@ function buildPreview(messages) {
   };
 }
 
+/** Identifies the messages of a notification. `itemIds` is newest first. */
+export function getMailFingerprint(itemIds) {
+  return `${itemIds.length} ${itemIds[0]} ${itemIds.at(-1)}`;
+}
+
 /** `messages` is newest first. With previews off, only their ids are read. */
 export function buildMailAlert(messages, { showPreview, ledBlink }) {
   const content = showPreview
@@ -39,7 +44,7 @@ export function buildMailAlert(messages, { showPreview, ledBlink }) {
     isLightOn: ledBlink,
     data: {
       destination: 'inbox',
-      fingerprint: `${messages.length} ${messages[0].id} ${messages.at(-1).id}`,
+      fingerprint: getMailFingerprint(messages.map(message => message.id)),
     },
   };
 }

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import {
   findUnsavedCopyIds,
   getContentKey,
@@ -7,25 +6,46 @@ import {
 } from './copyPlan';
 import { isDefaultCalendar } from './defaultCalendar';
 
-// Copies further away than this are read one at a time, by id.
-const LISTED_RANGE_DAYS = 30;
+/** Returns the range that covers all `spans`, whose times are `toISOString` strings. */
+function getCoveringRange(spans) {
+  return spans.reduce(
+    (range, { start, end }) => ({
+      start: start < range.start ? start : range.start,
+      end: end > range.end ? end : range.end,
+    }),
+    spans[0],
+  );
+}
 
 /** Applies the copy plan to the phone's calendar. It writes only to events that it created. */
 export function createCalendarCopy({ adapters, stores }) {
   const { deviceCalendar } = adapters;
   const { getState, saveChanges } = stores.calendar;
 
-  async function readCalendar(calendar) {
-    const { events, copyIds, pendingCopies } = getState();
-    const deviceEvents = await deviceCalendar.getEvents(
+  async function listDeviceEvents(calendar, spans) {
+    if (spans.length === 0) {
+      return [];
+    }
+    // Android lists only the events that lie wholly inside the range.
+    const { start, end } = getCoveringRange(spans);
+    return deviceCalendar.getEvents(
       calendar.id,
-      moment().subtract(LISTED_RANGE_DAYS, 'days').valueOf(),
-      moment().add(LISTED_RANGE_DAYS, 'days').valueOf(),
+      Date.parse(start),
+      Date.parse(end),
+    );
+  }
+
+  async function readCalendar(calendar) {
+    const { events, copyIds, pendingCopies, hasUsedDefaultCalendar } =
+      getState();
+    const deviceEvents = await listDeviceEvents(
+      calendar,
+      pendingCopies ? [...events, pendingCopies] : events,
     );
     const ownIds = [...copyIds];
     if (pendingCopies) {
       ownIds.push(...findUnsavedCopyIds(pendingCopies, deviceEvents));
-    } else if (copyIds.length === 0 && isDefaultCalendar(calendar)) {
+    } else if (!hasUsedDefaultCalendar && isDefaultCalendar(calendar)) {
       // After a reinstall, the Postbell calendar still holds the earlier copies.
       const expectedCopies = {
         contentKeys: events.map(getEventContentKey),
@@ -39,7 +59,7 @@ export function createCalendarCopy({ adapters, stores }) {
     );
     const copies = [];
     for (const id of ownIds) {
-      // The list omits a copy that the user moved far away, and all of a hidden calendar.
+      // The list omits a copy outside the range, and all of a hidden calendar.
       const copy =
         deviceEventsById.get(id) ?? (await deviceCalendar.getEvent(id));
       if (copy?.calendarId === calendar.id) {
@@ -60,20 +80,25 @@ export function createCalendarCopy({ adapters, stores }) {
 
   async function writeCopies(calendar, signal) {
     const { deviceEvents, copies } = await readCalendar(calendar);
+    const { events, hasUsedDefaultCalendar } = getState();
     const { creations, updates, links, idsToDelete } = planCopies(
-      getState().events,
+      events,
       copies,
     );
     const copyIds = copies.map(copy => copy.id);
     saveChanges({
       copyCalendarId: calendar.id,
       copyIds,
+      hasUsedDefaultCalendar:
+        hasUsedDefaultCalendar ||
+        (isDefaultCalendar(calendar) && events.length > 0),
       pendingCopies:
         creations.length === 0
           ? null
           : {
               contentKeys: creations.map(({ fields }) => getContentKey(fields)),
               existingIds: [...copyIds, ...deviceEvents.map(event => event.id)],
+              ...getCoveringRange(events),
             },
     });
 
@@ -82,11 +107,14 @@ export function createCalendarCopy({ adapters, stores }) {
       await deviceCalendar.deleteEvent(id);
     }
     for (const { id, fields } of updates) {
+      if (signal?.aborted) {
+        break;
+      }
       await deviceCalendar.updateEvent(id, fields);
     }
     for (const { serverItemId, fields } of creations) {
       if (signal?.aborted) {
-        return;
+        break;
       }
       links.set(
         serverItemId,
@@ -95,12 +123,12 @@ export function createCalendarCopy({ adapters, stores }) {
     }
 
     if (links.size > 0 || idsToDelete.length > 0) {
-      const events = linkEvents(
+      const linkedEvents = linkEvents(
         event => links.get(event.serverItemId) ?? event.deviceEventId,
       );
       saveChanges({
-        events,
-        copyIds: events.map(event => event.deviceEventId),
+        events: linkedEvents,
+        copyIds: linkedEvents.flatMap(event => event.deviceEventId ?? []),
         pendingCopies: null,
       });
     }

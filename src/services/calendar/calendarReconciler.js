@@ -23,6 +23,15 @@ export function createCalendarReconciler({ adapters, stores }) {
       mutex.runExclusive(() => operation(...parameters));
   }
 
+  /** During a sign-out, `operation` would restore what has just been deleted. */
+  function serializeUnlessErasing(operation) {
+    return serializeCalls(async (...parameters) => {
+      if (!stores.account.getState().isErasePending) {
+        await operation(...parameters);
+      }
+    });
+  }
+
   async function reconcileDevice(options) {
     try {
       await reconcileReminders(options);
@@ -38,10 +47,10 @@ export function createCalendarReconciler({ adapters, stores }) {
   }
 
   return {
-    applyServerItems: serializeCalls(applyServerItems),
-    reconcileDevice: serializeCalls(reconcileDevice),
-    reconcileReminders: serializeCalls(reconcileReminders),
-    snoozeReminder: serializeCalls(snoozeReminder),
+    applyServerItems: serializeUnlessErasing(applyServerItems),
+    reconcileDevice: serializeUnlessErasing(reconcileDevice),
+    reconcileReminders: serializeUnlessErasing(reconcileReminders),
+    snoozeReminder: serializeUnlessErasing(snoozeReminder),
     deleteAllCopies: serializeCalls(deleteAllCopies),
   };
 }

@@ -5,7 +5,7 @@ import { createExchangeClient } from '../exchange/exchangeClient';
 import { ExchangeError } from '../exchange/ExchangeError';
 import { fetchCalendarItems, fetchUnreadMessages } from '../exchange/mailbox';
 import { createSessionRenewal } from '../exchange/sessionRenewal';
-import { getQueryStart } from './newMessages';
+import { estimateQueryStart, getQueryStart } from './newMessages';
 import { isOffTime } from './offTime';
 import { getSkipReason } from './skipReason';
 
@@ -22,6 +22,15 @@ function settle(promise) {
   );
 }
 
+/** Runs one half. `isAnswered` tells whether the mailbox answered, even if `applyData` failed. */
+async function runHalf(fetchData, applyData, signal) {
+  const { value, errorCode } = await settle(fetchData());
+  if (errorCode || signal.aborted) {
+    return { errorCode, isAnswered: false };
+  }
+  return { ...(await settle(applyData(value, signal))), isAnswered: true };
+}
+
 /** One check: the mail half, then the calendar half. */
 export function createAccountCheck(dependencies) {
   const {
@@ -33,29 +42,27 @@ export function createAccountCheck(dependencies) {
     calendarReconciler,
   } = dependencies;
 
-  async function checkMail(client, signal) {
-    const response = await fetchUnreadMessages(
-      client,
-      getQueryStart(stores.mail.getState(), Date.now()),
-    );
-    return signal.aborted ? 0 : mailAlerts.applyUnreadMessages(response);
+  async function fetchMail(client) {
+    const mailState = stores.mail.getState();
+    const estimatedStart = estimateQueryStart(mailState, Date.now());
+    const response = await fetchUnreadMessages(client, estimatedStart);
+    const queryStart = getQueryStart(mailState, response);
+    return queryStart < estimatedStart
+      ? fetchUnreadMessages(client, queryStart)
+      : response;
   }
 
-  async function checkCalendar(client, signal) {
+  function fetchCalendar(client) {
     const start = Date.now();
     const end = moment(start).add(CALENDAR_RANGE_DAYS, 'days').valueOf();
-    const items = await fetchCalendarItems(client, { start, end });
-    if (!signal.aborted) {
-      await calendarReconciler.applyServerItems(items, signal);
-    }
+    return fetchCalendarItems(client, { start, end });
   }
 
   function recordAttempt({ mail, calendar, errorCode }) {
     const now = moment().toISOString();
     const { status, attemptCount } = stores.account.getAccount();
     const { failureCount, calendarUpdatedAt } = stores.checks.getState();
-    const isAnswered = half =>
-      !half.errorCode || half.errorCode === 'deviceError';
+    const isAnswered = half => half.isAnswered;
     const halves = mail ? [mail, calendar] : [calendar];
     // A half that keeps failing must not slow the other one down.
     const hasReachedMailbox = halves.some(isAnswered);
@@ -87,9 +94,17 @@ export function createAccountCheck(dependencies) {
     const shouldCheckMail =
       settings.mailNotify && !isOffTime(settings, Date.now());
     const mail = shouldCheckMail
-      ? await settle(checkMail(client, signal))
+      ? await runHalf(
+          () => fetchMail(client),
+          mailAlerts.applyUnreadMessages,
+          signal,
+        )
       : null;
-    const calendar = await settle(checkCalendar(client, signal));
+    const calendar = await runHalf(
+      () => fetchCalendar(client),
+      calendarReconciler.applyServerItems,
+      signal,
+    );
     if (signal.aborted) {
       return { result: 'skipped', reason: 'aborted' };
     }

@@ -3,7 +3,8 @@ import moment from 'moment';
 import { addHistoryEntry } from './checkHistory';
 
 /** Runs one check at a time, and none while the account is being changed. */
-export function createCheckRunner({ stores, checkAccount }) {
+export function createCheckRunner(services) {
+  const { stores, checkAccount } = services;
   const accountLock = new Mutex();
   let runningCheck = null;
   let abortController = null;
@@ -35,6 +36,10 @@ export function createCheckRunner({ stores, checkAccount }) {
    */
   async function runBackgroundCheck({ trigger = 'scheduled' } = {}) {
     const { account, isErasePending } = stores.account.getState();
+    if (isErasePending && !accountLock.isLocked()) {
+      // Read at call time, because accountEraser is built on this runner.
+      await services.accountEraser.eraseLeftovers();
+    }
     if (!account || isErasePending || accountLock.isLocked()) {
       return { result: 'skipped', reason: 'noAccount' };
     }

@@ -3,6 +3,7 @@ import moment from 'moment';
 import {
   buildMailAlert,
   buildTestAlert,
+  getMailFingerprint,
   MAIL_ALERT_ID,
 } from '../alerts/mailAlert';
 import { selectNewMessages } from './newMessages';
@@ -12,60 +13,77 @@ export function createMailAlerts({ adapters, stores }) {
   const { alertScheduler } = adapters;
   const mutex = new Mutex();
 
-  async function findShownAlert() {
+  /** Tells whether the notification is shown, and saves an update that was posted but not saved. */
+  async function recoverShownAlert() {
     const shownAlerts = await alertScheduler.getShownAlerts();
-    return shownAlerts.find(alert => alert.id === MAIL_ALERT_ID);
+    const shownAlert = shownAlerts.find(alert => alert.id === MAIL_ALERT_ID);
+    const { pendingUpdate } = stores.mail.getState();
+    if (
+      pendingUpdate &&
+      shownAlert?.data.fingerprint ===
+        getMailFingerprint(pendingUpdate.shownItemIds)
+    ) {
+      stores.mail.setState(pendingUpdate);
+    }
+    return Boolean(shownAlert);
   }
 
-  async function showMessages(messages, { hasNewMessages, shownAlert }) {
+  function showMessages(messages, { isSilent }) {
     if (messages.length === 0) {
-      await alertScheduler.cancel(MAIL_ALERT_ID);
-    } else {
-      const alert = buildMailAlert(messages, stores.settings.getState());
-      // True if an earlier process posted these messages and ended before saving.
-      const isAlreadyShown =
-        shownAlert?.data.fingerprint === alert.data.fingerprint;
-      await alertScheduler.post({
-        ...alert,
-        isSilent: !hasNewMessages || isAlreadyShown,
-      });
+      return alertScheduler.cancel(MAIL_ALERT_ID);
     }
-    await alertScheduler.setBadgeCount(messages.length);
+    return alertScheduler.post({
+      ...buildMailAlert(messages, stores.settings.getState()),
+      isSilent,
+    });
   }
 
   /** Applies a response of `fetchUnreadMessages` and returns the number of new messages. */
-  function applyUnreadMessages(response) {
+  function applyUnreadMessages(response, signal) {
     return mutex.runExclusive(async () => {
-      const shownAlert = await findShownAlert();
-      if (!stores.settings.getState().mailNotify) {
+      const isAlertShown = await recoverShownAlert();
+      if (signal.aborted || !stores.settings.getState().mailNotify) {
         return 0;
       }
       const mailState = stores.mail.getState();
-      const { newMessages, alertMessages, nextMailState } = selectNewMessages(
+      const { newMessages, alertMessages, update } = selectNewMessages(
         mailState,
         response,
-        {
-          isAlertShown: Boolean(shownAlert),
-        },
+        { isAlertShown },
       );
       const hasNewMessages = newMessages.length > 0;
       if (
         hasNewMessages ||
-        alertMessages.length !== mailState.shownItemIds.length
+        alertMessages.length !== mailState.shownItemIds.length ||
+        mailState.pendingUpdate
       ) {
-        await showMessages(alertMessages, { hasNewMessages, shownAlert });
+        stores.mail.setState({ pendingUpdate: update });
+        await showMessages(alertMessages, { isSilent: !hasNewMessages });
+        // Messages count as seen only after the post, so an interruption loses none.
+        stores.mail.setState(update);
+        await alertScheduler.setBadgeCount(alertMessages.length);
       }
-      // Saved after posting: an interruption then repeats the post, and loses nothing.
-      stores.mail.setState(nextMailState);
+      stores.mail.setState({
+        ...update,
+        pendingUpdate: null,
+        baselineRequestedAt: null,
+      });
       return newMessages.length;
     });
   }
 
   function clearAlert() {
     return mutex.runExclusive(async () => {
-      if (stores.mail.getState().shownItemIds.length > 0) {
-        await showMessages([], {});
-        stores.mail.setState({ shownItemIds: [], shownSinceAt: null });
+      const { shownItemIds, pendingUpdate } = stores.mail.getState();
+      if (shownItemIds.length > 0 || pendingUpdate) {
+        await recoverShownAlert();
+        await alertScheduler.cancel(MAIL_ALERT_ID);
+        await alertScheduler.setBadgeCount(0);
+        stores.mail.setState({
+          shownItemIds: [],
+          shownSinceAt: null,
+          pendingUpdate: null,
+        });
       }
     });
   }
@@ -73,21 +91,18 @@ export function createMailAlerts({ adapters, stores }) {
   /** Reduces a shown notification to its count, after previews were turned off. */
   function hidePreview() {
     return mutex.runExclusive(async () => {
-      if (await findShownAlert()) {
+      if (await recoverShownAlert()) {
         const messages = stores.mail
           .getState()
           .shownItemIds.map(id => ({ id, subject: '' }));
-        await showMessages(messages, { hasNewMessages: false });
+        await showMessages(messages, { isSilent: true });
       }
     });
   }
 
   /** Makes all mail received until now backlog, which never alerts. */
   function requestBaseline() {
-    stores.mail.setState({
-      lastCheckAt: null,
-      baselineRequestedAt: moment().toISOString(),
-    });
+    stores.mail.setState({ baselineRequestedAt: moment().toISOString() });
   }
 
   function sendTestAlert() {

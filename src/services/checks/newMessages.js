@@ -3,58 +3,72 @@ import moment from 'moment';
 const MAX_SEEN_ID_COUNT = 200;
 // Covers mail that arrives during a check, and clock differences between servers.
 const OVERLAP_MIN = 2;
-// The server's clock is unknown before the first response.
-const BASELINE_CLOCK_MARGIN_HOURS = 24;
+// A phone clock that is further ahead than this costs the baseline a second request.
+const CLOCK_MARGIN_MIN = 60;
 
-function getOverlapStart(lastCheckAt) {
-  return moment(new Date(lastCheckAt))
-    .subtract(OVERLAP_MIN, 'minutes')
-    .valueOf();
+function getOverlapStart(time) {
+  return time - moment.duration(OVERLAP_MIN, 'minutes').asMilliseconds();
+}
+
+function parseTimestamp(timestamp, defaultTime) {
+  return timestamp ? Date.parse(timestamp) : defaultTime;
 }
 
 function formatTimestamp(time) {
   return time === undefined ? null : new Date(time).toISOString();
 }
 
-/** Returns the received time from which the next check asks for unread mail. */
-export function getQueryStart(
-  { lastCheckAt, baselineRequestedAt, shownSinceAt },
-  now,
+/** Returns the server time of a baseline that no check has applied yet, or -Infinity. */
+function getBaselineTime(
+  { lastCheckAt, baselineRequestedAt },
+  { serverTime, phoneTime },
 ) {
-  if (!lastCheckAt) {
-    return moment(baselineRequestedAt ?? now)
-      .subtract(BASELINE_CLOCK_MARGIN_HOURS, 'hours')
-      .valueOf();
+  if (!baselineRequestedAt) {
+    return lastCheckAt ? -Infinity : serverTime;
   }
+  // Only a duration is taken from the phone, so its clock may be wrong.
+  const elapsedSeconds = moment(phoneTime).diff(baselineRequestedAt, 'seconds');
+  return moment(serverTime)
+    .subtract(Math.max(0, elapsedSeconds), 'seconds')
+    .valueOf();
+}
+
+/**
+ * Returns the received time from which a check must ask for unread mail.
+ * `clocks` is the `{ serverTime, phoneTime }` of a response.
+ */
+export function getQueryStart(mailState, clocks) {
+  const checkedThrough = Math.max(
+    parseTimestamp(mailState.lastCheckAt, -Infinity),
+    getBaselineTime(mailState, clocks),
+  );
   return Math.min(
-    getOverlapStart(lastCheckAt),
-    shownSinceAt ? Date.parse(shownSinceAt) : Infinity,
+    getOverlapStart(checkedThrough),
+    parseTimestamp(mailState.shownSinceAt, Infinity),
   );
 }
 
+/** Estimates `getQueryStart` before a response has given the server's clock. */
+export function estimateQueryStart(mailState, now) {
+  const serverTime = moment(now)
+    .subtract(CLOCK_MARGIN_MIN, 'minutes')
+    .valueOf();
+  return getQueryStart(mailState, { serverTime, phoneTime: now });
+}
+
 /** Returns the server time after which an unseen message is new. */
-function getNewMailThreshold(mailState, { serverTime, sentAt }) {
-  const { lastCheckAt, baselineRequestedAt, evictedThroughAt } = mailState;
-  if (!lastCheckAt) {
-    // Only a duration is taken from the phone, so its clock may be wrong.
-    const elapsedSeconds = moment(sentAt).diff(
-      baselineRequestedAt ?? sentAt,
-      'seconds',
-    );
-    return moment(serverTime)
-      .subtract(Math.max(0, elapsedSeconds), 'seconds')
-      .valueOf();
-  }
+function getNewMailThreshold(mailState, clocks) {
   return Math.max(
-    getOverlapStart(lastCheckAt) - 1,
-    evictedThroughAt ? Date.parse(evictedThroughAt) : -Infinity,
+    getOverlapStart(parseTimestamp(mailState.lastCheckAt, -Infinity)) - 1,
+    parseTimestamp(mailState.evictedThroughAt, -Infinity),
+    getBaselineTime(mailState, clocks),
   );
 }
 
 /**
  * Decides what a response of `fetchUnreadMessages` means. Returns the new
  * messages, all the messages that the notification should now hold, and the
- * next MailState.
+ * update of MailState.
  */
 export function selectNewMessages(mailState, response, { isAlertShown }) {
   const { messages, serverTime } = response;
@@ -80,12 +94,11 @@ export function selectNewMessages(mailState, response, { isAlertShown }) {
   return {
     newMessages: alertMessages.filter(isNew),
     alertMessages,
-    nextMailState: {
+    update: {
       lastCheckAt: formatTimestamp(serverTime),
       lastUnreadCount: messages.length,
       seenItemIds: [...allSeenIds].slice(0, MAX_SEEN_ID_COUNT),
       evictedThroughAt: evictionTimes.filter(Boolean).sort().pop() ?? null,
-      baselineRequestedAt: null,
       shownItemIds: alertMessages.map(message => message.id),
       shownSinceAt: formatTimestamp(alertMessages.at(-1)?.receivedAt),
     },

@@ -45,7 +45,6 @@ export function createConnection(
       throw new ExchangeError('staleCanary', `cookie ${CANARY_NAME} is absent`);
     }
     const url = `${rootUrl}service.svc?action=${action}`;
-    const sentAt = Date.now();
     const response = await sendRequest({
       method: 'POST',
       url,
@@ -70,7 +69,9 @@ export function createConnection(
         `Date header must be a date, got ${response.headers.date}`,
       );
     }
-    return { ...parseServiceResponse(response.body), serverTime, sentAt };
+    // Read after the response, so that latency can only move a baseline earlier.
+    const phoneTime = Date.now();
+    return { ...parseServiceResponse(response.body), serverTime, phoneTime };
   }
 
   async function getPageType(response) {

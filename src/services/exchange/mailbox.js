@@ -50,7 +50,7 @@ export async function fetchUnreadMessages(client, since) {
       (a, b) => b.receivedAt - a.receivedAt,
     ),
     serverTime: firstPage.serverTime,
-    sentAt: firstPage.sentAt,
+    phoneTime: firstPage.phoneTime,
     serverVersion: firstPage.serverVersion,
   };
 }

@@ -1,9 +1,11 @@
 import { parseUrl } from '../../utils/url';
+import { ExchangeError } from './ExchangeError';
 import { getPathType } from './owaUrls';
 
 const SESSION_LIMIT_PATTERN = /TooManyObjectsOpened|SessionLimit/i;
 const THROTTLING_PATTERN = /ServerBusy|OverBudget|throttl/i;
 const PASSWORD_FIELD_PATTERN = /<input[^<>]+type=["']?password/i;
+const FORM_TARGET_PATTERN = /^\/owa\/auth\.owa$/i;
 
 const ERROR_CODES_BY_STATUS = {
   401: 'unauthorized',
@@ -13,6 +15,17 @@ const ERROR_CODES_BY_STATUS = {
   440: 'sessionEnded',
   449: 'staleCanary',
 };
+
+function parseFinalUrl(finalUrl) {
+  const url = parseUrl(finalUrl);
+  if (!url) {
+    throw new ExchangeError(
+      'invalidResponse',
+      `finalUrl must be an absolute URL, got ${finalUrl}`,
+    );
+  }
+  return url;
+}
 
 function getStatusErrorCode({ status, body }) {
   if (status >= 500) {
@@ -28,7 +41,7 @@ export function getServiceErrorCode(response, requestUrl) {
   if (response.finalUrl === requestUrl) {
     return getStatusErrorCode(response);
   }
-  const { pathname, search } = parseUrl(response.finalUrl);
+  const { pathname, search } = parseFinalUrl(response.finalUrl);
   if (getPathType(pathname) === 'error') {
     return SESSION_LIMIT_PATTERN.test(search) ? 'sessionLimit' : 'staleCanary';
   }
@@ -41,7 +54,7 @@ export function getServiceErrorCode(response, requestUrl) {
  * 'userAction' (only the user can continue) or 'other'.
  */
 export function classifyPage(response, accountOrigin) {
-  const { origin, pathname, search } = parseUrl(response.finalUrl);
+  const { origin, pathname, search } = parseFinalUrl(response.finalUrl);
   const isAccountOrigin = origin === accountOrigin;
   const pathType = isAccountOrigin ? getPathType(pathname) : 'other';
   if (pathType === 'error') {
@@ -66,14 +79,14 @@ export function classifyPage(response, accountOrigin) {
     };
   }
   // Exchange always redirects from its form's target, so something else answered.
-  return pathType === 'authentication'
+  return FORM_TARGET_PATTERN.test(pathname)
     ? { errorCode: 'invalidResponse' }
     : { pageType: 'other' };
 }
 
 /** Tells whether `url` is where Exchange sends a browser after a wrong password. */
 export function isRejectionUrl(url) {
-  const { pathname, searchParams } = parseUrl(url);
+  const { pathname, searchParams } = parseFinalUrl(url);
   return (
     getPathType(pathname) === 'signIn' && searchParams.get('reason') === '2'
   );
