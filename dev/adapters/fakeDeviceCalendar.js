@@ -1,5 +1,3 @@
-import moment from 'moment';
-
 const QUERY_MARGIN_MS = 24 * 60 * 60 * 1000;
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
@@ -31,8 +29,8 @@ export function createFakeDeviceCalendar({ platform, notifyChange }) {
   // iOS lists the events that overlap the range. Android lists only those that
   // are wholly inside it, and none of a hidden calendar.
   function isListed(event, fromMs, toMs) {
-    const startMs = moment(event.start).valueOf();
-    const endMs = moment(event.end).valueOf();
+    const startMs = Date.parse(event.start);
+    const endMs = Date.parse(event.end);
     if (platform === 'ios') {
       return startMs <= toMs && endMs >= fromMs;
     }

@@ -3,6 +3,15 @@ import path from 'node:path';
 
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice)\b/i;
 
+// License files are wrapped for a wider screen than a phone's.
+function unwrapParagraphs(text) {
+  return text
+    .trim()
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
+    .join('\n\n');
+}
+
 /** Returns the About screen's entry for the package in `directory`. */
 export function readPackageLicense(directory) {
   const readText = fileName =>
@@ -15,7 +24,7 @@ export function readPackageLicense(directory) {
   }
   const text = readdirSync(directory)
     .filter(fileName => LICENSE_FILE_PATTERN.test(fileName))
-    .map(fileName => readText(fileName).replaceAll('\r\n', '\n').trim())
+    .map(fileName => unwrapParagraphs(readText(fileName)))
     .join('\n\n');
 
   return {

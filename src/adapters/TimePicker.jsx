@@ -6,30 +6,43 @@ import { Platform } from 'react-native';
 
 // The library's Android component resets the dialog on each render with new
 // callbacks, so the dialog is opened once, imperatively.
-function AndroidTimeDialog({ value, is24Hour, onChange, onDismiss }) {
+function AndroidDialog({
+  mode,
+  value,
+  minimumDate,
+  is24Hour,
+  onChange,
+  onDismiss,
+}) {
   const handleChange = useEffectEvent((event, date) => onChange(date));
   const handleDismiss = useEffectEvent(() => onDismiss());
-  const getInitialOptions = useEffectEvent(() => ({ value, is24Hour }));
+  const getInitialOptions = useEffectEvent(() => ({
+    mode,
+    value,
+    minimumDate,
+    is24Hour,
+  }));
 
   useEffect(() => {
+    const options = getInitialOptions();
     DateTimePickerAndroid.open({
-      ...getInitialOptions(),
-      mode: 'time',
+      ...options,
       onValueChange: handleChange,
       onDismiss: handleDismiss,
     });
     return () => {
-      DateTimePickerAndroid.dismiss('time');
+      DateTimePickerAndroid.dismiss(options.mode);
     };
   }, []);
 
   return null;
 }
 
-function IosTimeSpinner({ value, isDark, onChange }) {
+function IosSpinner({ mode, value, minimumDate, isDark, onChange }) {
   return (
     <DateTimePicker
-      mode="time"
+      mode={mode}
+      minimumDate={minimumDate}
       display="spinner"
       value={value}
       themeVariant={isDark ? 'dark' : 'light'}
@@ -38,4 +51,4 @@ function IosTimeSpinner({ value, isDark, onChange }) {
   );
 }
 
-export default Platform.OS === 'android' ? AndroidTimeDialog : IosTimeSpinner;
+export default Platform.OS === 'android' ? AndroidDialog : IosSpinner;

@@ -42,8 +42,8 @@ export function decodeEvent(event) {
   const range = allDay
     ? decodeAllDayRange(startDate, endDate)
     : {
-        start: moment(startDate).toISOString(),
-        end: moment(endDate).toISOString(),
+        start: new Date(startDate).toISOString(),
+        end: new Date(endDate).toISOString(),
       };
   return {
     id,

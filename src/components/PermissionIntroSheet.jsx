@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
+import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
 import AppText from './AppText';
 import ButtonRow from './ButtonRow';
@@ -8,8 +9,12 @@ import SheetRows from './SheetRows';
 
 /** Explains and requests notifications, then Android's exact alarms, once after Setup. */
 export default function PermissionIntroSheet() {
-  const { adapters, stores, permissions, updateSettings } = useServices();
-  const [isAlarmStep, setIsAlarmStep] = useState(false);
+  const { adapters, permissions, updateSettings } = useServices();
+  const { isAllowed, canScheduleExact } = useAppStore(
+    'runtime',
+    state => state.permissions,
+  );
+  const isComplete = isAllowed && canScheduleExact;
   const finishIntro = () => updateSettings({ hasSeenPermissionIntro: true });
   const skipButton = {
     label: 'Not now',
@@ -17,14 +22,14 @@ export default function PermissionIntroSheet() {
     onPress: finishIntro,
   };
 
+  useEffect(() => {
+    if (isComplete) {
+      updateSettings({ hasSeenPermissionIntro: true });
+    }
+  }, [isComplete, updateSettings]);
+
   async function allowNotifications() {
-    const isGranted = await permissions.enableSettings(
-      'mailNotify',
-      'remindersOn',
-    );
-    if (isGranted && !stores.runtime.getState().permissions.canScheduleExact) {
-      setIsAlarmStep(true);
-    } else {
+    if (!(await permissions.enableSettings('mailNotify', 'remindersOn'))) {
       finishIntro();
     }
   }
@@ -34,7 +39,10 @@ export default function PermissionIntroSheet() {
     adapters.alertScheduler.openSettings('exactAlarms');
   }
 
-  if (isAlarmStep) {
+  if (isComplete) {
+    return null;
+  }
+  if (isAllowed) {
     return (
       <Sheet title="Get reminders on time" onClose={finishIntro}>
         <AppText color="textSecondary">

@@ -1,11 +1,12 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useTheme } from '@react-navigation/native';
-import { useContext, useEffect, useRef } from 'react';
+import { useContext, useEffect } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { radius, size, spacing } from '../theme/metrics';
@@ -13,6 +14,7 @@ import AppText from './AppText';
 import { SheetCountContext } from './SheetProvider';
 
 const SHEET_PADDING = 20;
+const EXIT_ANIMATION = FadeOut.duration(140);
 
 function Backdrop(props) {
   return (
@@ -45,16 +47,17 @@ function Handle() {
   );
 }
 
-/** A bottom sheet that is open while it is mounted. */
+/**
+ * A bottom sheet that is open while it is mounted. It does not use
+ * BottomSheetModal, which stays on screen if it is unmounted while opening.
+ */
 export default function Sheet({ title, subtitle, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const setSheetCount = useContext(SheetCountContext);
-  const modalRef = useRef(null);
 
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current.present();
     setSheetCount(count => count + 1);
     return () => setSheetCount(count => count - 1);
   }, [setSheetCount]);
@@ -64,55 +67,54 @@ export default function Sheet({ title, subtitle, onClose, children }) {
     return true;
   });
 
-  // The library also calls this after the closing animation of an unmounted sheet.
-  function handleDismiss() {
-    if (modalRef.current) {
-      onClose();
-    }
-  }
-
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      stackBehavior="push"
-      topInset={insets.top + spacing.page}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      onDismiss={handleDismiss}
-      style={{ marginHorizontal: Math.max(0, width - size.contentWidth) / 2 }}
-    >
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: insets.bottom + SHEET_PADDING },
-          ]}
+    <Portal>
+      <Animated.View exiting={EXIT_ANIMATION} style={styles.layer}>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          topInset={insets.top + spacing.page}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}
+          style={{
+            marginHorizontal: Math.max(0, width - size.contentWidth) / 2,
+          }}
         >
-          <View>
-            <AppText role="heading" aria-level={2} variant="title">
-              {title}
-            </AppText>
-            {Boolean(subtitle) && (
-              <AppText variant="caption" color="textSecondary">
-                {subtitle}
-              </AppText>
-            )}
-          </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          <BottomSheetScrollView>
+            <View
+              role="dialog"
+              aria-label={title}
+              onAccessibilityEscape={onClose}
+              style={[
+                styles.content,
+                { paddingBottom: insets.bottom + SHEET_PADDING },
+              ]}
+            >
+              <View>
+                <AppText role="heading" aria-level={2} variant="title">
+                  {title}
+                </AppText>
+                {Boolean(subtitle) && (
+                  <AppText variant="caption" color="textSecondary">
+                    {subtitle}
+                  </AppText>
+                )}
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { createContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import CoveredView from './CoveredView';
@@ -9,11 +9,11 @@ export default function SheetProvider({ children }) {
   const [sheetCount, setSheetCount] = useState(0);
   return (
     <SheetCountContext value={setSheetCount}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <CoveredView isCovered={sheetCount > 0} style={styles.content}>
           {children}
         </CoveredView>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </SheetCountContext>
   );
 }

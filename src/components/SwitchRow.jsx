@@ -1,33 +1,43 @@
 import { useTheme } from '@react-navigation/native';
-import { Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 import { useServices } from '../hooks/useServices';
 import MaterialSwitch from './MaterialSwitch';
 import Row from './Row';
 
-/** The whole row is the switch, for touch and for screen readers. */
+/** A tap anywhere on the row changes the switch. */
 export default function SwitchRow({ isOn, onChange, ...rowProps }) {
   const { colors } = useTheme();
   const { platform } = useServices().adapters.deviceInfo;
+  const toggleSwitch = () => onChange(!isOn);
+
+  if (platform === 'ios') {
+    return (
+      <Row
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={toggleSwitch}
+        {...rowProps}
+      >
+        <Switch
+          aria-label={rowProps.title}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ true: colors.primary, false: colors.outline }}
+        />
+      </Row>
+    );
+  }
   return (
     <Row
       role="switch"
       aria-checked={isOn}
       aria-label={rowProps.title}
       accessibilityHint={rowProps.detail}
-      onPress={() => onChange(!isOn)}
+      onPress={toggleSwitch}
       {...rowProps}
     >
-      {platform === 'ios' ? (
-        <View aria-hidden>
-          <Switch
-            value={isOn}
-            onValueChange={onChange}
-            trackColor={{ true: colors.primary }}
-          />
-        </View>
-      ) : (
-        <MaterialSwitch isOn={isOn} />
-      )}
+      <MaterialSwitch isOn={isOn} />
     </Row>
   );
 }

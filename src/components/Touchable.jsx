@@ -21,7 +21,9 @@ export default function Touchable({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        onPress();
+      }}
       style={({ pressed }) => [
         { backgroundColor: colors[fill] },
         style,

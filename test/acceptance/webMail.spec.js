@@ -6,12 +6,9 @@ import {
   MINUTE_MS,
   openScreen,
   pressButton,
+  pressPageControl,
   setUpAccount,
 } from './userActions';
-
-function pressPageControl(phone, role, name) {
-  return phone.webView.getByRole(role, { name }).click();
-}
 
 test.beforeEach(async ({ phone, server }) => {
   server.addMessage({

@@ -14,9 +14,11 @@ const CHOSEN_TIME = new Date('2027-01-12T19:30');
 async function renderTwice() {
   const onChange = jest.fn();
   const view = await render(
-    <TimePicker value={INITIAL_TIME} onChange={jest.fn()} />,
+    <TimePicker mode="time" value={INITIAL_TIME} onChange={jest.fn()} />,
   );
-  await view.rerender(<TimePicker value={INITIAL_TIME} onChange={onChange} />);
+  await view.rerender(
+    <TimePicker mode="time" value={INITIAL_TIME} onChange={onChange} />,
+  );
   return { view, onChange };
 }
 
@@ -44,4 +46,14 @@ it('closes the Android dialog on unmount', async () => {
   await view.unmount();
 
   expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('time');
+});
+
+it('opens the Android date dialog with its earliest date', async () => {
+  await render(
+    <TimePicker mode="date" value={CHOSEN_TIME} minimumDate={INITIAL_TIME} />,
+  );
+
+  expect(DateTimePickerAndroid.open.mock.lastCall).toMatchObject([
+    { mode: 'date', minimumDate: INITIAL_TIME },
+  ]);
 });

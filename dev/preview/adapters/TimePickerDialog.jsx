@@ -5,21 +5,20 @@ import TimePickerFields from './TimePickerFields';
 /** The `TimePicker` adapter on Android: a dialog that ends with one `onChange` or `onDismiss`. */
 export default function TimePickerDialog({
   value,
-  is24Hour,
-  isDark,
   onChange,
   onDismiss,
+  ...fieldProps
 }) {
   const [selectedTime, setSelectedTime] = useState(value);
+  const title = `Select ${fieldProps.mode}`;
 
   return createPortal(
-    <div className="time-dialog-scrim" data-dark={isDark}>
-      <div className="time-dialog" role="dialog" aria-label="Select time">
-        <p>Select time</p>
+    <div className="time-dialog-scrim" data-dark={fieldProps.isDark}>
+      <div className="time-dialog" role="dialog" aria-label={title}>
+        <p>{title}</p>
         <TimePickerFields
           value={selectedTime}
-          is24Hour={is24Hour}
-          isDark={isDark}
+          {...fieldProps}
           onChange={setSelectedTime}
         />
         <footer>

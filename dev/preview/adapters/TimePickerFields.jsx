@@ -25,7 +25,9 @@ function TimeField({ label, value, options, onChange }) {
 
 /** The `TimePicker` adapter on iOS: inline, with one `onChange` for each change. */
 export default function TimePickerFields({
+  mode,
   value,
+  minimumDate,
   is24Hour,
   isDark,
   onChange,
@@ -41,6 +43,23 @@ export default function TimePickerFields({
     onChange(moment(value).set(unit, number).toDate());
   }
 
+  if (mode === 'date') {
+    const dayOptions = createOptions(365, 0, dayOffset =>
+      moment(minimumDate).add(dayOffset, 'days').format('ddd D MMM YYYY'),
+    );
+    return (
+      <div className="time-fields" data-dark={isDark}>
+        <TimeField
+          label="Date"
+          value={moment(value).diff(minimumDate, 'days')}
+          options={dayOptions}
+          onChange={dayOffset =>
+            onChange(moment(minimumDate).add(dayOffset, 'days').toDate())
+          }
+        />
+      </div>
+    );
+  }
   return (
     <div className="time-fields" data-dark={isDark}>
       <TimeField

@@ -46,7 +46,7 @@
   display: flex;
   align-items: center;
   justify-content: center;
-  background: var(--scrim);
+  background: rgb(0 0 0 / 50%);
 }
 
 .time-dialog {
@@ -81,4 +81,9 @@
       background: var(--pressed);
     }
   }
+}
+
+.time-fields select[aria-label='Date'] {
+  width: auto;
+  font-size: 22px;
 }

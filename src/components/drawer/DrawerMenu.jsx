@@ -53,7 +53,6 @@ export default function DrawerMenu({ state, navigation }) {
             return (
               <Row
                 key={routeName}
-                aria-label={title}
                 accessibilityState={{ selected: isCurrent }}
                 fill={isCurrent ? 'primaryContainer' : undefined}
                 icon={icon}

@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   stackedHeading: { alignItems: 'flex-start', gap: 4, marginBottom: 2 },
-  subject: { flexShrink: 1 },
+  subject: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   countdown: { marginVertical: -3 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   join: {

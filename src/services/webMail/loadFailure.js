@@ -5,6 +5,16 @@ const CERTIFICATE_CODES = [
 const HOST_LOOKUP_CODES = [-2, -1003, -1006];
 const TIMEOUT_CODES = [-8, -1001];
 
+/** The causes that a change of network can remove. */
+export const CONNECTION_CAUSES = [
+  'offline',
+  'network',
+  'hostNotFound',
+  'timeout',
+  'certificate',
+  'serverError',
+];
+
 export function isCertificateError({ code, description }) {
   return CERTIFICATE_CODES.includes(code) || /^SSL error/.test(description);
 }

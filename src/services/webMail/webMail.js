@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { getViewUrl } from '../exchange/owaUrls';
+import { CONNECTION_CAUSES } from './loadFailure';
 import { createWebPage } from './webPage';
 
 // A content process that ends again within this time is not reloaded.
@@ -191,10 +192,7 @@ export function createWebMail({
     if (state.isAccountLocked !== previous.isAccountLocked) {
       hasSignedOut = false;
       loadPage();
-    } else if (
-      hasReconnected &&
-      ['offline', 'network', 'hostNotFound', 'timeout'].includes(failureCause)
-    ) {
+    } else if (hasReconnected && CONNECTION_CAUSES.includes(failureCause)) {
       loadPage();
     }
   }

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { runTrialCheck } from '../checks/trialCheck';
+import { CONNECTION_CAUSES } from './loadFailure';
 
 /** What Web Mail's sign-in means for the saved account and its checks. */
 export function createWebSignIn({
@@ -54,6 +55,12 @@ export function createWebSignIn({
       await accountStatus.suspendChecks('userActionNeeded', {
         shouldAlert: !adapters.appState.isActive(),
       });
+    } else if (
+      CONNECTION_CAUSES.includes(failureCause) &&
+      !page.hasSubmittedPassword()
+    ) {
+      // The alert status must not say "working" beside a server that is down.
+      await checkRunner.runBackgroundCheck({ trigger: 'event' });
     }
   }
 
