@@ -7,8 +7,17 @@ jest.mock('react-native-reanimated/src/initializers', () => ({
   initializeReanimatedModule() {},
 }));
 
-// The bottom sheet calls get() on the result of makeMutable.
 jest.mock('react-native-reanimated', () => {
   const reanimatedMock = require('react-native-reanimated/mock');
-  return { ...reanimatedMock, makeMutable: reanimatedMock.useSharedValue };
+  return {
+    ...reanimatedMock,
+    // The bottom sheet calls get() on the result of makeMutable.
+    makeMutable: reanimatedMock.useSharedValue,
+    useReducedMotion: () => true,
+  };
 });
+
+// The test renderer has no native view handles, which the bottom sheet warns about.
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));

@@ -1,0 +1,243 @@
+import { act, screen } from '@testing-library/react-native';
+import { parseTime, parseTimestamp } from '../support/clock';
+import {
+  createSignedInPhone,
+  openScreen,
+  pickTime,
+  pressBack,
+  pressButton,
+  renderApp,
+  resumeApp,
+  waitForCheck,
+} from './support/renderApp';
+
+async function openInbox(options) {
+  const phone = await createSignedInPhone(options);
+  await renderApp(phone.services);
+  await phone.loadInbox();
+  return phone;
+}
+
+describe.each(['android', 'ios'])('on %s', platform => {
+  it.each(['https://other.example/report', 'tel:+442079460000'])(
+    'hands %s to the system',
+    async url => {
+      const { webView, linkOpener } = await openInbox({ platform });
+
+      const isAllowed = await webView.requestLoad(url);
+
+      expect(isAllowed).toBe(false);
+      expect(linkOpener.openedUrls).toEqual([url]);
+    },
+  );
+
+  it('ignores a pop-up with another scheme', async () => {
+    const { webView, linkOpener } = await openInbox({ platform });
+
+    await webView.emitEvent('onOpenWindow', { targetUrl: 'market://details' });
+
+    expect(linkOpener.openedUrls).toEqual([]);
+    expect(webView.countScriptsWith('market:')).toBe(0);
+  });
+
+  it('loads a pop-up of the mail origin in the same view', async () => {
+    const { webView, server } = await openInbox({ platform });
+
+    await webView.emitEvent('onOpenWindow', {
+      targetUrl: `${server.serverUrl}?ItemID=1`,
+    });
+
+    expect(webView.countScriptsWith('?ItemID=1')).toBe(1);
+  });
+
+  it('shows a server error', async () => {
+    const { webView, server } = await openInbox({ platform });
+
+    await webView.respondWithStatus(server.serverUrl, 503);
+    await waitForCheck();
+
+    expect(screen.getByText('The server has a problem')).toBeOnTheScreen();
+  });
+
+  it('replaces the view when its content process ends', async () => {
+    const { webView } = await openInbox({ platform });
+    const firstView = webView.queryView();
+
+    await webView.endProcess();
+
+    expect((await webView.findView()) === firstView).toBe(false);
+  });
+
+  it('does not reload when the process ends again at once', async () => {
+    const { webView } = await openInbox({ platform });
+
+    await webView.endProcess();
+    await webView.endProcess();
+
+    expect(screen.getByText('The page stopped working')).toBeOnTheScreen();
+  });
+
+  it('refuses a load that would replace the page while offline', async () => {
+    const { webView, server, networkMonitor } = await openInbox({ platform });
+    await act(async () => networkMonitor.setOnline(false));
+
+    expect(await webView.requestLoad(`${server.serverUrl}?ItemID=1`)).toBe(
+      false,
+    );
+  });
+});
+
+describe('Android', () => {
+  it('goes back in the page before leaving the app', async () => {
+    const { webView, server } = await openInbox();
+    await webView.pushHistory(`${server.serverUrl}#path=/calendar`);
+
+    expect(await pressBack()).toBe(true);
+    expect(webView.commands.goBack).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves the app from the Inbox, and not for a sign-in page', async () => {
+    const { webView } = await openInbox();
+
+    expect(await pressBack()).toBe(false);
+    expect(webView.commands.clearHistory).toHaveBeenCalledTimes(1);
+  });
+
+  it("keeps the page when an image's certificate fails", async () => {
+    const { webView } = await openInbox();
+
+    await webView.emitEvent('onLoadingSubResourceError', {
+      url: 'https://other.example/a.png',
+      code: 3,
+      description: 'SSL error: untrusted',
+    });
+
+    expect(webView.queryView()).toBeDefined();
+  });
+});
+
+describe('iOS', () => {
+  it('does not swipe back to a sign-in page', async () => {
+    const { webView, signInUrl } = await openInbox({ platform: 'ios' });
+
+    expect(
+      await webView.requestLoad(signInUrl, { navigationType: 'backforward' }),
+    ).toBe(false);
+  });
+
+  it('lets a frame of another site load', async () => {
+    const { webView } = await openInbox({ platform: 'ios' });
+
+    expect(
+      await webView.requestLoad('https://other.example/', {
+        isTopFrame: false,
+      }),
+    ).toBe(true);
+  });
+
+  it('downloads a file that the view reports, and shows a failure', async () => {
+    const { webView, server } = await openInbox({ platform: 'ios' });
+    server.setFault('serverError');
+
+    await webView.emitEvent('onFileDownload', {
+      downloadUrl: `${server.serverUrl}export.zip`,
+    });
+
+    expect(await screen.findByText('Download failed')).toBeOnTheScreen();
+  });
+});
+
+describe('a mailto: link', () => {
+  const LINK = 'mailto:m%C3%BCller@contoso.com?subject=Hi';
+
+  it('can have its address copied', async () => {
+    const { webView, clipboard } = await openInbox();
+    await webView.requestLoad(LINK);
+
+    await pressButton(/Copy address/);
+
+    expect(clipboard.text).toBe('müller@contoso.com');
+  });
+
+  it('opens in another app only on request', async () => {
+    const { webView, linkOpener } = await openInbox();
+    await webView.requestLoad(LINK);
+
+    await pressButton(/Open in another app/);
+
+    expect(linkOpener.openedUrls).toEqual([LINK]);
+  });
+});
+
+it('links to Reminders after an offline launch', async () => {
+  const { services, networkMonitor } = await createSignedInPhone();
+  await services.verifyLicense();
+  networkMonitor.setOnline(false);
+  await renderApp(services);
+
+  await pressButton('Open Reminders');
+
+  expect(screen.getByText('Offline, showing saved events')).toBeOnTheScreen();
+});
+
+it.each([
+  ['resumes the app', resumeApp],
+  [
+    'returns through the drawer',
+    () => openScreen('About').then(() => openScreen('Web Mail')),
+  ],
+])(
+  'removes the notification and badge when the user %s',
+  async (_, returnToInbox) => {
+    const phone = await openInbox();
+    phone.server.addMessage();
+    await act(() => phone.services.runBackgroundCheck());
+
+    await returnToInbox(phone);
+
+    expect(phone.alertScheduler).toMatchObject({
+      postedAlerts: [{ id: 'mail' }],
+      shownAlerts: [],
+      badgeCount: 0,
+    });
+  },
+);
+
+describe('the alert chip', () => {
+  it.each([
+    [/For 1 hour/, 'Paused until 10:00'],
+    [/Until tomorrow morning/, 'Paused until 07:00'],
+  ])('pauses alerts %s', async (choice, expectedLabel) => {
+    await openInbox();
+    await pressButton('Alerts on');
+
+    await pressButton(choice);
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('pauses alerts until the morning of a date', async () => {
+    const { services } = await openInbox();
+    await pressButton('Alerts on');
+    await pressButton(/Until a date/);
+
+    await pickTime(parseTime('2027-01-25T00:00'));
+
+    expect(services.stores.settings.getState().pausedUntil).toBe(
+      parseTimestamp('2027-01-25T07:00'),
+    );
+  });
+
+  it('resumes alerts', async () => {
+    const { services } = await openInbox();
+    await act(() =>
+      services.updateSettings({ pausedUntil: parseTimestamp('10:00') }),
+    );
+    await pressButton('Paused until 10:00');
+
+    await pressButton('Resume alerts');
+    await waitForCheck();
+
+    expect(screen.getByText('Alerts on')).toBeOnTheScreen();
+  });
+});
