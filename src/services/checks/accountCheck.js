@@ -147,7 +147,7 @@ export function createAccountCheck(dependencies) {
       : await checkServer(signal);
     if (outcome.result !== 'checked' && !signal.aborted) {
       // Only the earliest reminders are scheduled, and the rest need no server.
-      await calendarReconciler.reconcileReminders();
+      await calendarReconciler.reconcileReminders({ signal });
     }
     return outcome;
   };

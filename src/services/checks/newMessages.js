@@ -45,6 +45,7 @@ export function getQueryStart(mailState, clocks) {
   return Math.min(
     getOverlapStart(checkedThrough),
     parseTimestamp(mailState.shownSinceAt, Infinity),
+    parseTimestamp(mailState.pendingUpdate?.shownSinceAt, Infinity),
   );
 }
 

@@ -44,7 +44,8 @@ export function createSignOutOracle(simulation) {
       earlierClearCount = webStorage.clearCount;
     },
     callStart({ name }) {
-      isRequestUnsaved = false;
+      // The next process reads its records before the user can repeat the request.
+      isRequestUnsaved &&= name === 'keyValueStorage.getItem';
       if (!user.isSignedIn && VISIBLE_WRITE_PATTERN.test(name)) {
         verifyEqual('signOut', 'write after the request', name, null);
       }
