@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { shallow } from 'zustand/vanilla/shallow';
 import {
   createPersistedStore,
   defaultToEmptyList,
@@ -20,6 +19,13 @@ const eventCopySchema = v.object({
   reminderAt: v.nullable(timestampSchema),
   notificationId: v.nullable(v.string()),
 });
+
+function isSameValue(value, otherValue) {
+  return Array.isArray(value)
+    ? value.length === otherValue.length &&
+        value.every((item, index) => item === otherValue[index])
+    : value === otherValue;
+}
 
 export function createCalendarStore(keyValueStorage) {
   const store = createPersistedStore(keyValueStorage, 'calendar', {
@@ -52,7 +58,7 @@ export function createCalendarStore(keyValueStorage) {
     const state = store.getState();
     if (
       Object.entries(changes).some(
-        ([field, value]) => !shallow(state[field], value),
+        ([field, value]) => !isSameValue(state[field], value),
       )
     ) {
       store.setState(changes);

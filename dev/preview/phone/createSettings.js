@@ -11,6 +11,7 @@ export const DEFAULT_SETTINGS = {
   hasFileViewer: true,
   hasSystemBars: false,
   isFullScreen: false,
+  fontScale: 1,
   languageTag: 'en-GB',
   uses24HourClock: true,
 };
@@ -46,6 +47,7 @@ function applySettings(device, settings) {
   device.networkMonitor.setOnline(settings.isOnline);
   document.body.classList.toggle('has-system-bars', settings.hasSystemBars);
   document.body.classList.toggle('is-full-screen', settings.isFullScreen);
+  document.body.style.setProperty('--font-scale', settings.fontScale);
 }
 
 /** Presents the switches of the fake adapters as one flat object. */

@@ -2,6 +2,7 @@ import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import App from '../../../src/App';
 import { createServices } from '../../../src/services/createServices';
+import { deferResults } from './deferResults';
 
 /** Does what the phone's entry point does. It is headless until `mountApp`. */
 export function startAppProcess(adapters) {
@@ -17,7 +18,12 @@ export function startAppProcess(adapters) {
   };
 
   const services = createServices(
-    { ...adapters, httpTransport },
+    {
+      ...adapters,
+      httpTransport,
+      alertScheduler: deferResults(adapters.alertScheduler),
+      deviceCalendar: deferResults(adapters.deviceCalendar),
+    },
     { allowLoopbackHttp: true },
   );
   adapters.backgroundScheduler.registerHeadlessTask(

@@ -95,3 +95,8 @@
   font-weight: 500;
   line-height: 22px;
 }
+
+/* The system's text size. Icons are text too, but do not scale. */
+#app div[dir='auto']:not([style*='MaterialDesignIcons']) {
+  zoom: var(--font-scale);
+}

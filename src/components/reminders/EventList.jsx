@@ -54,7 +54,7 @@ export default function EventList({
       }
       refreshControl={refreshControl}
       stickySectionHeadersEnabled={false}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={contentStyle}
     />
   );

@@ -51,7 +51,6 @@ export async function fetchUnreadMessages(client, since) {
     ),
     serverTime: firstPage.serverTime,
     phoneTime: firstPage.phoneTime,
-    serverVersion: firstPage.serverVersion,
   };
 }
 

@@ -1,12 +1,6 @@
 import * as v from 'valibot';
 import { ExchangeError } from './ExchangeError';
-
-const CANCELLED_STATE_BIT = 4;
-
-const timeSchema = v.pipe(v.string(), v.transform(Date.parse), v.number());
-const textSchema = v.nullish(v.string(), '');
-const flagSchema = v.nullish(v.boolean(), false);
-const itemIdSchema = v.object({ Id: v.string(), ChangeKey: textSchema });
+import { mapCalendarItems, mapUnreadMessages } from './itemMapping';
 
 const envelopeSchema = v.pipe(
   v.string(),
@@ -27,42 +21,10 @@ const envelopeSchema = v.pipe(
   }),
 );
 
-const messageSchema = v.object({
-  ItemId: itemIdSchema,
-  Subject: textSchema,
-  DateTimeReceived: timeSchema,
-  IsRead: flagSchema,
-  From: v.nullish(
-    v.object({
-      Mailbox: v.nullish(
-        v.object({ Name: textSchema, EmailAddress: textSchema }),
-      ),
-    }),
-  ),
-});
-
-const messagePageSchema = v.object({
-  Items: v.array(messageSchema),
+const pageSchema = v.object({
+  Items: v.array(v.unknown()),
   IncludesLastItemInRange: v.boolean(),
-  TotalItemsInView: v.number(),
-});
-
-const calendarItemSchema = v.object({
-  ItemId: itemIdSchema,
-  Subject: textSchema,
-  Start: timeSchema,
-  End: timeSchema,
-  IsAllDayEvent: flagSchema,
-  IsMeeting: flagSchema,
-  IsCancelled: flagSchema,
-  AppointmentState: v.nullish(v.number(), 0),
-  ResponseType: textSchema,
-  Location: v.nullish(v.object({ DisplayName: textSchema })),
-});
-
-const calendarPageSchema = v.object({
-  Items: v.array(calendarItemSchema),
-  IncludesLastItemInRange: v.boolean(),
+  TotalItemsInView: v.nullish(v.number(), 0),
 });
 
 const ERROR_CODES_BY_RESPONSE_CODE = new Map([
@@ -103,48 +65,21 @@ export function parseServiceResponse(body) {
   };
 }
 
-/** Times in the result are milliseconds since the epoch. */
 export function mapMessagePage(responseMessage) {
-  const page = parseWithSchema(messagePageSchema, responseMessage.RootFolder);
+  const page = parseWithSchema(pageSchema, responseMessage.RootFolder);
   return {
     isLastPage: page.IncludesLastItemInRange,
     itemCount: page.Items.length,
     totalCount: page.TotalItemsInView,
-    messages: page.Items.filter(item => !item.IsRead).map(item => ({
-      id: item.ItemId.Id,
-      subject: item.Subject,
-      sender:
-        item.From?.Mailbox?.Name || item.From?.Mailbox?.EmailAddress || '',
-      receivedAt: item.DateTimeReceived,
-    })),
+    messages: mapUnreadMessages(page.Items),
   };
 }
 
-function isCancelledOrDeclined(item) {
-  // eslint-disable-next-line no-bitwise
-  const hasCancelledState = (item.AppointmentState & CANCELLED_STATE_BIT) !== 0;
-  return (
-    item.IsCancelled || hasCancelledState || item.ResponseType === 'Decline'
-  );
-}
-
-/** Times in the result are milliseconds since the epoch. */
 export function mapCalendarPage(responseMessage) {
-  const page = parseWithSchema(calendarPageSchema, responseMessage.RootFolder);
+  const page = parseWithSchema(pageSchema, responseMessage.RootFolder);
   return {
     isComplete: page.IncludesLastItemInRange,
     itemCount: page.Items.length,
-    items: page.Items.filter(item => !isCancelledOrDeclined(item)).map(
-      item => ({
-        serverItemId: item.ItemId.Id,
-        changeKey: item.ItemId.ChangeKey,
-        subject: item.Subject,
-        start: item.Start,
-        end: item.End,
-        allDay: item.IsAllDayEvent,
-        location: item.Location?.DisplayName.trim() ?? '',
-        isMeeting: item.IsMeeting,
-      }),
-    ),
+    items: mapCalendarItems(page.Items),
   };
 }
