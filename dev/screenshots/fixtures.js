@@ -8,8 +8,6 @@ import {
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 const ANIMATION_DURATION_MS = 700;
 
-export const PHONE_SETTINGS = { hasSystemBars: true, isFullScreen: true };
-
 export const test = phoneTest.extend({
   hasSampleData: true,
   startTime: '2027-01-12T09:41',

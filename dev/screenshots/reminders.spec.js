@@ -7,10 +7,10 @@ import {
   submitSetup,
   toggleSwitch,
 } from '../../test/acceptance/userActions';
-import { PHONE_SETTINGS, test } from './fixtures';
+import { test } from './fixtures';
 
 test('list', async ({ phone, server, captureState }) => {
-  await setUpAccount({ phone, server }, PHONE_SETTINGS);
+  await setUpAccount({ phone, server });
   await pressButton(phone, 'Open menu');
   await captureState('drawer-next-event');
   await pressButton(phone, /^Up next/);
@@ -57,7 +57,7 @@ test('unusual items, on a 12-hour clock', async ({
   });
   await setUpAccount(
     { phone, server },
-    { ...PHONE_SETTINGS, languageTag: 'en-US', uses24HourClock: false },
+    { languageTag: 'en-US', uses24HourClock: false },
   );
   await openScreen(phone, 'Reminders');
   await captureState('reminders-unusual-items');
@@ -68,7 +68,7 @@ test.describe('an empty calendar', () => {
 
   test('first load and empty list', async ({ phone, server, captureState }) => {
     server.setFault('timeout', { scope: 'calendar' });
-    await phone.open({ ...PHONE_SETTINGS, notificationPermission: 'granted' });
+    await phone.open({ notificationPermission: 'granted' });
     await submitSetup({ phone, server });
     await openScreen(phone, 'Reminders');
     await captureState('reminders-first-load');

@@ -9,7 +9,7 @@ import {
   submitSetup,
   toggleSwitch,
 } from '../../test/acceptance/userActions';
-import { PHONE_SETTINGS, scrollToTop, test } from './fixtures';
+import { scrollToTop, test } from './fixtures';
 
 test('settings and their sheets', async ({ phone, server, captureState }) => {
   async function captureSheet(name, buttonName) {
@@ -18,7 +18,7 @@ test('settings and their sheets', async ({ phone, server, captureState }) => {
     await phone.pressBack();
   }
 
-  await setUpAccount({ phone, server }, PHONE_SETTINGS);
+  await setUpAccount({ phone, server });
   await openScreen(phone, 'Settings');
   await captureState('settings-default');
   await getText(phone, 'Check every').click();
@@ -42,7 +42,7 @@ test('settings and their sheets', async ({ phone, server, captureState }) => {
 });
 
 test('off time', async ({ phone, server, captureState }) => {
-  await setUpAccount({ phone, server }, PHONE_SETTINGS);
+  await setUpAccount({ phone, server });
   await openScreen(phone, 'Settings');
   await toggleSwitch(phone, 'Off time');
   await scrollToTop(getControl(phone, 'heading', 'Off time'));
@@ -65,7 +65,6 @@ test('denied permissions', async ({ phone, server, captureState }) => {
   await setUpAccount(
     { phone, server },
     {
-      ...PHONE_SETTINGS,
       notificationPermission: 'denied',
       calendarPermission: 'denied',
     },
@@ -82,7 +81,6 @@ test('denied permissions', async ({ phone, server, captureState }) => {
 test('blocked checks, on iOS', async ({ phone, server, captureState }) => {
   server.setFault('blocked');
   await phone.open({
-    ...PHONE_SETTINGS,
     platform: 'ios',
     notificationPermission: 'granted',
   });
@@ -99,7 +97,7 @@ test('blocked checks, on iOS', async ({ phone, server, captureState }) => {
 });
 
 test('alert status', async ({ phone, server, captureState }) => {
-  await setUpAccount({ phone, server }, PHONE_SETTINGS);
+  await setUpAccount({ phone, server });
   await openScreen(phone, 'Settings');
   server.setFault('throttled');
   await phone.advanceClock(22 * MINUTE_MS);
@@ -116,7 +114,7 @@ test('alert status', async ({ phone, server, captureState }) => {
 });
 
 test('about', async ({ phone, server, captureState }) => {
-  await setUpAccount({ phone, server }, PHONE_SETTINGS);
+  await setUpAccount({ phone, server });
   await openScreen(phone, 'About');
   await captureState('about-default');
   await pressButton(phone, 'Why was an alert late?');

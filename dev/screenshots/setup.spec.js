@@ -6,10 +6,10 @@ import {
   submitSetup,
 } from '../../test/acceptance/userActions';
 import { TEST_LOGIN } from '../exchangeServer/testLogins';
-import { PHONE_SETTINGS, test } from './fixtures';
+import { test } from './fixtures';
 
 test('license gate', async ({ phone, captureState }) => {
-  await phone.open({ ...PHONE_SETTINGS, licenseResult: 'hang' });
+  await phone.open({ licenseResult: 'hang' });
   await captureState('gate-checking');
   await phone.advanceClock(10000);
   await captureState('gate-failed');
@@ -22,7 +22,7 @@ test('setup form and failures', async ({ phone, server, captureState }) => {
     await captureState(name);
   }
 
-  await phone.open(PHONE_SETTINGS);
+  await phone.open();
   await captureState('setup-empty');
   await getControl(phone, 'textbox', 'Server web address').fill(
     TEST_LOGIN.emailAddress,
@@ -43,7 +43,7 @@ test('setup form and failures', async ({ phone, server, captureState }) => {
 
 test('setup test', async ({ phone, server, captureState }) => {
   server.setFault('timeout', { scope: 'signIn' });
-  await phone.open(PHONE_SETTINGS);
+  await phone.open();
   await submitSetup({ phone, server });
   await getText(phone, 'Exchange 2016 found').waitFor();
   await captureState('setup-testing');
@@ -57,7 +57,7 @@ test('setup test', async ({ phone, server, captureState }) => {
 test('federated setup', async ({ phone, server, captureState }) => {
   server.setSignInMode('adfs');
   server.setSignInInterruption('secondFactor');
-  await phone.open(PHONE_SETTINGS);
+  await phone.open();
   await selectFederatedSignIn(phone);
   await captureState('setup-federated');
   await submitSetup({ phone, server });
@@ -69,7 +69,7 @@ test('federated setup', async ({ phone, server, captureState }) => {
 });
 
 test('permission requests', async ({ phone, server, captureState }) => {
-  await phone.open({ ...PHONE_SETTINGS, canScheduleExact: false });
+  await phone.open({ canScheduleExact: false });
   await submitSetup({ phone, server });
   await getText(phone, 'Allow notifications').waitFor();
   await captureState('setup-notifications');

@@ -6,11 +6,9 @@ import {
   pressPageControl,
   setUpAccount,
 } from '../../test/acceptance/userActions';
-import { PHONE_SETTINGS, test } from './fixtures';
+import { test } from './fixtures';
 
-test.beforeEach(({ phone, server }) =>
-  setUpAccount({ phone, server }, PHONE_SETTINGS),
-);
+test.beforeEach(({ phone, server }) => setUpAccount({ phone, server }));
 
 test('inbox and pause', async ({ phone, captureState }) => {
   await captureState('mail-inbox');

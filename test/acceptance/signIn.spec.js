@@ -5,7 +5,6 @@ import {
 import { expect, test } from './support/fixtures';
 import {
   expectPage,
-  finishSetup,
   getControl,
   getSavedAccount,
   getText,
@@ -205,7 +204,8 @@ test.describe('a saved account', () => {
     await toggleSwitch(phone, 'Copy to phone calendar');
 
     await retestAccount({ phone, server }, SECOND_TEST_LOGIN);
-    await finishSetup(phone);
+    await expectPage(phone, 'Inbox');
+    await phone.runCheck();
 
     const deviceData = [
       await phone.getStorage(),

@@ -69,6 +69,19 @@ describe('the form', () => {
     );
   });
 
+  it('runs one Test for a double tap', async () => {
+    const { webView, loadSignInPage } = await startTest();
+    await fireEvent.press(
+      screen.getByText('Test', { includeHiddenElements: true }),
+    );
+    await loadSignInPage();
+
+    await loadSignInPage({ hasError: true });
+
+    expect(await screen.findByText('Wrong credentials')).toBeOnTheScreen();
+    expect(webView.queryView()).toBeUndefined();
+  });
+
   it('reports a server that does not answer in 15 s', async () => {
     const { services, server } = await createFreshInstall();
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
@@ -104,6 +117,14 @@ describe.each(['android', 'ios'])('Test on %s', platform => {
 
     expect(await screen.findByText('Page not recognised')).toBeOnTheScreen();
     expect(screen.getByText(/Basic or Windows sign-in/)).toBeOnTheScreen();
+  });
+
+  it('does not recognise a page that stays without a form', async () => {
+    const { webView, server } = await startTest({ platform });
+
+    await webView.loadPage(buildPageReport(server.serverUrl));
+
+    expect(await screen.findByText('Page not recognised')).toBeOnTheScreen();
   });
 
   it('reads a 401 after the password as wrong credentials', async () => {

@@ -1,4 +1,4 @@
-const USER_STORE_NAMES = ['settings', 'mail', 'calendar', 'checks', 'account'];
+const USER_STORE_NAMES = ['settings', 'mail', 'calendar', 'checks'];
 
 /** Removes everything that an account put on the phone. */
 export function createAccountEraser({
@@ -36,11 +36,14 @@ export function createAccountEraser({
     return failedSteps;
   }
 
-  /** Returns the names of the steps that failed. The caller holds the account lock. */
+  /**
+   * Returns the names of the steps that failed. The caller holds the account
+   * lock, and then resets or replaces the account record.
+   */
   async function eraseAccount() {
     stores.account.setState({ isErasePending: true });
     const failedSteps = await runSteps(allSteps);
-    // The account record goes last, because it holds isErasePending.
+    stores.runtime.setState({ deniedSettings: [], pendingDestination: null });
     USER_STORE_NAMES.forEach(name => stores[name].reset());
     return failedSteps;
   }
@@ -58,7 +61,9 @@ export function createAccountEraser({
         ]);
       }
       stores.license.reset();
-      return eraseAccount();
+      const failedSteps = await eraseAccount();
+      stores.account.reset();
+      return failedSteps;
     });
   }
 

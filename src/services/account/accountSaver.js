@@ -27,6 +27,7 @@ export function createAccountSaver({
     stores.checks.setState({ failureCount: 0, lastErrorCode: null });
     stores.account.setState({
       hasTestCookies: false,
+      isErasePending: false,
       account: {
         id: getAccountId(account),
         status: 'ok',

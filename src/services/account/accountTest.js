@@ -160,6 +160,10 @@ export function createAccountTest({
    * success to the `{ failedSteps }` of erasing a different earlier account.
    */
   async function runTest(input) {
+    // A double tap must not send the password twice.
+    if (store.getState().stage !== null) {
+      return { failure: { cause: 'cancelled' } };
+    }
     abortController = new AbortController();
     const { signal } = abortController;
     store.setState({

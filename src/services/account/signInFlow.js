@@ -159,6 +159,13 @@ export function createSignInFlow({
     setState({ progress });
     if (progress < 1) {
       stepHandlers.wait();
+    } else if (
+      getState().phase === 'signingIn' &&
+      currentPage &&
+      getNextStep().shouldSettle
+    ) {
+      // iOS reports a page before it has finished loading.
+      advance();
     }
   }
 

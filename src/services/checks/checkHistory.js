@@ -17,7 +17,8 @@ export function addHistoryEntry(history, entry) {
 
 /**
  * Returns the mean minutes between checks, or null if too few have run. A
- * check that the user caused counts only if the scheduled one was overdue.
+ * check that the user caused counts only if the scheduled one was overdue, and
+ * a scheduled check does not count if another has just run.
  */
 export function getAchievedIntervalMin(history, intervalMin) {
   const gaps = history.slice(0, -1).flatMap((entry, index) => {
@@ -28,7 +29,8 @@ export function getAchievedIntervalMin(history, intervalMin) {
     const isComparable =
       entry.intervalMin === intervalMin &&
       previousEntry.intervalMin === intervalMin;
-    const minimumGapMin = entry.trigger === 'scheduled' ? 0 : intervalMin;
+    const minimumGapMin =
+      entry.trigger === 'scheduled' ? intervalMin / 2 : intervalMin;
     return isComparable && !hasSkip && gapMin > minimumGapMin ? [gapMin] : [];
   });
   if (gaps.length < MIN_GAP_COUNT) {

@@ -18,6 +18,7 @@ function collectConsoleErrors(page) {
 }
 
 export const test = baseTest.extend({
+  defaultPhoneSettings: [{}, { option: true }],
   hasSampleData: [false, { option: true }],
   /** The time at which the phone's and the server's clocks start; null for now. */
   startTime: [null, { option: true }],
@@ -38,13 +39,17 @@ export const test = baseTest.extend({
   },
 
   /** Also fails the test on an uncaught error, a console error or a warning. */
-  async phone({ page, server, clockOffsetMs }, provideFixture) {
+  async phone(
+    { page, server, clockOffsetMs, defaultPhoneSettings },
+    provideFixture,
+  ) {
     const consoleErrors = collectConsoleErrors(page);
     await provideFixture(
       createPhoneDriver({
         page,
         previewOrigin: process.env.PREVIEW_ORIGIN,
         serverOrigin: server.origin,
+        defaultSettings: defaultPhoneSettings,
         clockOffsetMs,
       }),
     );

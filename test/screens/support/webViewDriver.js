@@ -92,9 +92,14 @@ export function createWebViewDriver(platform) {
     await emitEvent('onLoadingStart', { url, loading: true, canGoBack: false });
   }
 
-  async function finishLoad(url, canGoBack = false) {
+  async function finishLoad(url) {
+    await emitEvent('onLoadingProgress', { url, progress: 0.9 });
     await emitEvent('onLoadingProgress', { url, progress: 1 });
-    await emitEvent('onLoadingFinish', { url, loading: false, canGoBack });
+    await emitEvent('onLoadingFinish', {
+      url,
+      loading: false,
+      canGoBack: false,
+    });
   }
 
   async function postReport(report, senderUrl = report.url) {
