@@ -9,12 +9,7 @@ export default function LinkRow({ value, ...rowProps }) {
     <Row {...rowProps}>
       <View style={styles.trailing}>
         {Boolean(value) && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={2}
-            style={styles.value}
-          >
+          <AppText variant="caption" color="textSecondary" style={styles.value}>
             {value}
           </AppText>
         )}

@@ -1,7 +1,15 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import IconBadge from './IconBadge';
+
+// In landscape the icon would push the buttons off the screen.
+const MIN_HEIGHT_FOR_ICON = 480;
 
 /** An empty or error state that fills its screen. `children` are its buttons. */
 export default function MessageView({
@@ -12,13 +20,16 @@ export default function MessageView({
   refreshControl,
   children,
 }) {
+  const { height } = useWindowDimensions();
   useAnnouncement(tone === 'primary' ? null : `${title}. ${message}`);
   return (
     <ScrollView
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
     >
-      <IconBadge icon={icon} tone={tone} size={96} />
+      {height >= MIN_HEIGHT_FOR_ICON && (
+        <IconBadge icon={icon} tone={tone} size={96} />
+      )}
       <AppText
         role="heading"
         aria-level={2}
@@ -40,8 +51,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 28,
-    paddingBottom: 48,
+    paddingHorizontal: 28,
+    paddingTop: 8,
+    paddingBottom: 28,
   },
   title: { marginTop: 20, textAlign: 'center' },
   message: { maxWidth: 340, marginTop: 10, textAlign: 'center' },

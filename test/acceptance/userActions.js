@@ -15,8 +15,13 @@ export function pressButton(phone, name) {
   return getControl(phone, 'button', name).last().click();
 }
 
-export function pressPageControl(phone, role, name) {
-  return phone.webView.getByRole(role, { name }).click();
+async function waitForSheetsToClose(phone) {
+  await expect(phone.screen.getByRole('dialog')).toHaveCount(0);
+}
+
+export async function pressPageControl(phone, role, name) {
+  await waitForSheetsToClose(phone);
+  await phone.webView.getByRole(role, { name }).click();
 }
 
 export function toggleSwitch(phone, name) {
@@ -53,7 +58,7 @@ export async function submitSetup(
 
 export async function finishSetup(phone) {
   await pressButton(phone, 'Allow notifications');
-  await expect(phone.screen.getByRole('dialog')).toHaveCount(0);
+  await waitForSheetsToClose(phone);
   await expectPage(phone, 'Inbox');
   await phone.runCheck();
 }
@@ -81,7 +86,7 @@ export async function selectFederatedSignIn(phone) {
   const option = getControl(phone, 'radio', 'Federated company sign-in');
   await option.or(getControl(phone, 'button', /^Sign-in type/)).click();
   await option.click();
-  await expect(phone.screen.getByRole('dialog')).toHaveCount(0);
+  await waitForSheetsToClose(phone);
 }
 
 export async function pickTime(phone, fieldName, hour) {

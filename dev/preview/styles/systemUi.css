@@ -97,6 +97,6 @@
 }
 
 /* The system's text size. Icons are text too, but do not scale. */
-#app div[dir='auto']:not([style*='MaterialDesignIcons']) {
+#app :is(div, h1, h2)[dir='auto']:not([style*='MaterialDesignIcons']) {
   zoom: var(--font-scale);
 }

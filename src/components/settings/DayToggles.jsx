@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { radius } from '../../theme/metrics';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { radius, size } from '../../theme/metrics';
 import AppText from '../AppText';
 import ToggleButton from '../ToggleButton';
 
@@ -15,6 +16,8 @@ const DAY_NAMES = [
 const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export default function DayToggles({ label, days, onChange }) {
+  const isCompact = useIsCompact();
+
   function toggleDay(day) {
     onChange(
       days.includes(day)
@@ -36,6 +39,8 @@ export default function DayToggles({ label, days, onChange }) {
             label={DAY_NAMES[day][0]}
             isOn={days.includes(day)}
             cornerRadius={radius.pill}
+            hitSlop={3}
+            style={!isCompact && styles.sharedWidth}
             onPress={() => toggleDay(day)}
           />
         ))}
@@ -45,6 +50,13 @@ export default function DayToggles({ label, days, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  sharedWidth: {
+    flex: 1,
+    aspectRatio: 1,
+    minWidth: 0,
+    minHeight: 0,
+    maxWidth: size.row,
+  },
   days: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,12 +3,13 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeSetupFailure } from '../../data/pageFailureText';
 import { useContentStyle } from '../../hooks/useContentStyle';
-import { spacing } from '../../theme/metrics';
+import { size, spacing } from '../../theme/metrics';
 import AppText from '../AppText';
 import Button from '../Button';
 import Icon from '../Icon';
@@ -25,6 +26,7 @@ export default function AccountForm({
   onSubmit,
 }) {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const contentStyle = useContentStyle();
   const scrollViewRef = useRef(null);
   const failureText = failure && describeSetupFailure(failure);
@@ -62,7 +64,9 @@ export default function AccountForm({
           }
           onSubmit={onSubmit}
         />
-        <View style={styles.footer}>
+        <View
+          style={[styles.footer, width <= size.contentWidth && styles.atBottom]}
+        >
           <Button label={submitLabel} onPress={onSubmit} />
           <View style={styles.privacyNote}>
             <Icon name="lock-outline" size={16} />
@@ -83,12 +87,8 @@ export default function AccountForm({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.gap },
-  footer: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    gap: spacing.gap,
-    maxHeight: 320,
-  },
+  footer: { gap: spacing.gap },
+  atBottom: { marginTop: 'auto' },
   privacyNote: {
     flexDirection: 'row',
     alignItems: 'center',

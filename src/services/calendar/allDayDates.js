@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-export const DATE_FORMAT = 'YYYY-MM-DD';
+const DATE_FORMAT = 'YYYY-MM-DD';
 // Midnight in the zones from UTC-10 to just under UTC+14 falls within the same
 // UTC date once this is added.
 const MAX_ZONE_OFFSET_MIN = 14 * 60 - 1;

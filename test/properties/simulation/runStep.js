@@ -9,7 +9,7 @@ function startAction(simulation, action) {
   return ACTIONS[action.type](simulation, action);
 }
 
-export async function runAction(simulation, { action, callFault }) {
+async function runAction(simulation, { action, callFault }) {
   const { phone, clock, emit } = simulation;
   clock.avoidSlotBoundary();
   const { hasCrashed } = await phone.runOperation(
