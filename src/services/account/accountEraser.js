@@ -36,16 +36,20 @@ export function createAccountEraser({
     return failedSteps;
   }
 
-  /**
-   * Returns the names of the steps that failed. The caller holds the account
-   * lock, and then resets or replaces the account record.
-   */
-  async function eraseAccount() {
+  async function eraseData(storeNames) {
     stores.account.setState({ isErasePending: true });
     const failedSteps = await runSteps(allSteps);
     stores.runtime.setState({ deniedSettings: [], pendingDestination: null });
-    USER_STORE_NAMES.forEach(name => stores[name].reset());
+    storeNames.forEach(name => stores[name].reset());
     return failedSteps;
+  }
+
+  /**
+   * Returns the names of the steps that failed. The caller holds the account
+   * lock, and then replaces the account record.
+   */
+  function eraseAccount() {
+    return eraseData(USER_STORE_NAMES);
   }
 
   /** Returns the names of the steps that failed. */
@@ -61,9 +65,8 @@ export function createAccountEraser({
         ]);
       }
       stores.license.reset();
-      const failedSteps = await eraseAccount();
-      stores.account.reset();
-      return failedSteps;
+      // In one step, or a screen would render in between and save a setting.
+      return eraseData([...USER_STORE_NAMES, 'account']);
     });
   }
 
