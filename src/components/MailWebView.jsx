@@ -30,7 +30,9 @@ function MailWebView({ page, onProcessEnd }) {
       injectedJavaScript={page.observerScript}
       onMessage={({ nativeEvent }) => page.handleMessage(nativeEvent)}
       onShouldStartLoadWithRequest={page.handleRequest}
-      onOpenWindow={({ nativeEvent }) => page.openUrl(nativeEvent.targetUrl)}
+      onOpenWindow={({ nativeEvent }) =>
+        page.openUrl(nativeEvent.targetUrl, { isPopUp: true })
+      }
       onFileDownload={({ nativeEvent }) =>
         page.handleFileDownload(nativeEvent.downloadUrl)
       }

@@ -117,6 +117,43 @@ test('keeps a draft through the drawer, a theme change, rotation, resume and an 
   await expect(draft).toHaveValue('Half a thought');
 });
 
+test.describe('an open draft', () => {
+  const getDraft = phone =>
+    phone.webView.getByRole('textbox', { name: 'Message' });
+
+  test.beforeEach(async ({ phone, server }) => {
+    await pressPageControl(phone, 'button', 'New message');
+    await getDraft(phone).fill('Half a thought');
+    server.addMessage();
+    await phone.runCheck();
+  });
+
+  Object.entries({
+    'a notification tap': phone => phone.pressAlert('mail'),
+    Reload: phone => pressButton(phone, 'Reload'),
+  }).forEach(([description, leavePage]) => {
+    test(`survives ${description} if the user declines to leave`, async ({
+      page,
+      phone,
+    }) => {
+      await Promise.all([
+        page.waitForEvent('dialog').then(dialog => dialog.dismiss()),
+        leavePage(phone),
+      ]);
+
+      await expect(getDraft(phone)).toHaveValue('Half a thought');
+    });
+  });
+
+  test('is left if the user agrees', async ({ page, phone }) => {
+    page.once('dialog', dialog => dialog.accept());
+
+    await phone.pressAlert('mail');
+
+    await expectPage(phone, 'Inbox');
+  });
+});
+
 test('loads the Inbox by itself after an offline launch', async ({ phone }) => {
   await phone.goOffline();
   await phone.relaunch();

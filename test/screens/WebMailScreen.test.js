@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { parseTime, parseTimestamp } from '../support/clock';
+import { buildFormReport } from '../support/records';
 import {
   createSignedInPhone,
+  openInbox,
   openScreen,
   pickTime,
   pressBack,
@@ -10,13 +12,6 @@ import {
   resumeApp,
   waitForCheck,
 } from './support/renderApp';
-
-async function openInbox(options) {
-  const phone = await createSignedInPhone(options);
-  await renderApp(phone.services);
-  await phone.loadInbox();
-  return phone;
-}
 
 describe.each(['android', 'ios'])('on %s', platform => {
   it.each(['https://other.example/report', 'tel:+442079460000'])(
@@ -103,6 +98,14 @@ describe('Android', () => {
     expect(webView.commands.clearHistory).toHaveBeenCalledTimes(1);
   });
 
+  it('names the host of another site that loaded without a request event', async () => {
+    const { webView } = await openInbox();
+
+    await webView.loadPage(buildFormReport('https://other.example/login'));
+
+    expect(screen.getByText('other.example')).toBeOnTheScreen();
+  });
+
   it("keeps the page when an image's certificate fails", async () => {
     const { webView } = await openInbox();
 
@@ -167,6 +170,16 @@ describe('a mailto: link', () => {
 
     expect(linkOpener.openedUrls).toEqual([LINK]);
   });
+});
+
+it('ignores Reload after a check has found the password rejected', async () => {
+  const { server, services } = await openInbox();
+  server.changePassword('changed');
+  await act(() => services.runBackgroundCheck());
+
+  await pressButton('Reload');
+
+  expect(screen.getByText('Sign in again')).toBeOnTheScreen();
 });
 
 it('links to Reminders after an offline launch', async () => {

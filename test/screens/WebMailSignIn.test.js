@@ -162,16 +162,53 @@ describe.each(['android', 'ios'])('on %s', platform => {
     });
   });
 
-  it('signs in after a sign-out inside the page only when asked', async () => {
-    const { webView, server, loadSignInPage, loadInbox } = await launchApp();
-    await loadInbox();
-    await webView.requestLoad(`${server.serverUrl}logoff.owa`);
-    await loadSignInPage();
-    expect(webView.countScriptsWith(password)).toBe(0);
+  describe('after a sign-out inside the page', () => {
+    async function signOutInPage() {
+      const phone = await launchApp();
+      await phone.loadInbox();
+      await phone.webView.requestLoad(`${phone.server.serverUrl}logoff.owa`);
+      await phone.loadSignInPage();
+      return phone;
+    }
 
-    await pressButton('Sign in');
-    await loadSignInPage();
+    it('does not sign in by itself', async () => {
+      const { webView } = await signOutInPage();
 
-    expect(webView.countScriptsWith(password)).toBe(1);
+      expect(webView.countScriptsWith(password)).toBe(0);
+    });
+
+    it('signs in when asked', async () => {
+      const { webView, loadSignInPage } = await signOutInPage();
+
+      await pressButton('Sign in');
+      await loadSignInPage();
+
+      expect(webView.countScriptsWith(password)).toBe(1);
+    });
+
+    it('signs in at the next launch', async () => {
+      const { webView, relaunch, loadSignInPage } = await signOutInPage();
+      await screen.unmount();
+
+      await renderApp(relaunch());
+      await loadSignInPage();
+
+      expect(webView.countScriptsWith(password)).toBe(1);
+    });
+
+    it('does not sign in after a cancelled Test', async () => {
+      const { webView, services, server, loadSignInPage } =
+        await signOutInPage();
+      const { runTest, cancelTest } = services.accountTest;
+
+      await act(async () => {
+        const result = runTest({ ...TEST_LOGIN, serverUrl: server.serverUrl });
+        cancelTest();
+        await result;
+      });
+      await loadSignInPage();
+
+      expect(webView.countScriptsWith(password)).toBe(0);
+    });
   });
 });

@@ -3,9 +3,10 @@ import { ACCOUNT_ALERT_ID, buildAccountAlert } from '../alerts/accountAlert';
 
 /** Stops and resumes an account's checks, and tells the user once when they stop. */
 export function createAccountStatus({ adapters, stores, sessionCookies }) {
-  const { alertScheduler, cookieJar } = adapters;
+  const { alertScheduler, appState, cookieJar } = adapters;
   const { getAccount, updateAccount } = stores.account;
   const mutex = new Mutex();
+  let isAlertDeferred = false;
 
   function isAlertPending() {
     const { account, isErasePending } = stores.account.getState();
@@ -26,7 +27,7 @@ export function createAccountStatus({ adapters, stores, sessionCookies }) {
   }
 
   async function postPendingAlert() {
-    if (isAlertPending()) {
+    if (isAlertPending() && !(isAlertDeferred && appState.isActive())) {
       await mutex.runExclusive(postAlertOnce);
     }
   }
@@ -35,6 +36,7 @@ export function createAccountStatus({ adapters, stores, sessionCookies }) {
     if (getAccount()?.status === 'authFailed') {
       return;
     }
+    isAlertDeferred = false;
     updateAccount({ status: 'authFailed', isAlertPending: true });
     await postPendingAlert();
     // Exchange's session cookie holds the password, so each later use of it
@@ -43,11 +45,20 @@ export function createAccountStatus({ adapters, stores, sessionCookies }) {
     await sessionCookies.deleteSavedCookies();
   }
 
-  async function suspendChecks(suspendReason, { shouldAlert }) {
-    const isAlreadySuspended = Boolean(getAccount()?.suspendReason);
+  /**
+   * With `isShownInApp`, the alert waits for the first check that finds the app
+   * in the background, because the user may still remove the cause.
+   */
+  async function suspendChecks(
+    suspendReason,
+    { shouldAlert, isShownInApp = false },
+  ) {
+    const account = getAccount();
+    const isUserInformed = account?.suspendReason && !account.isAlertPending;
+    isAlertDeferred = isShownInApp;
     updateAccount({
       suspendReason,
-      isAlertPending: shouldAlert && !isAlreadySuspended,
+      isAlertPending: shouldAlert && !isUserInformed,
     });
     await postPendingAlert();
   }

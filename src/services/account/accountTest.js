@@ -54,6 +54,7 @@ export function createAccountTest({
       account: { ...fields, signInOrigins: getConfirmedOrigins(fields) },
       url: getViewUrl(fields.serverUrl, { view: 'inbox' }),
       isSetup: true,
+      appState: adapters.appState,
       requestPassword: async () => password,
       isOnline: () => stores.runtime.getState().isOnline,
     });

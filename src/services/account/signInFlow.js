@@ -3,7 +3,12 @@ import { getOrigin } from '../../utils/url';
 import { REQUEST_TIMEOUT_MS } from '../exchange/connection';
 import { buildFillScript } from '../webMail/pageScripts/fillScript';
 import { STOP_OBSERVER_SCRIPT } from '../webMail/pageScripts/observerScript';
-import { getSignInStep, getTrustedOrigins } from './signInStep';
+import { setForegroundTimeout } from './foregroundTimeout';
+import {
+  getSignInStep,
+  getTrustedOrigins,
+  includesPassword,
+} from './signInStep';
 
 // How long an unrecognised page is given to redirect or to build its form.
 const SETTLE_DELAY_MS = 2500;
@@ -18,6 +23,7 @@ const SETTLE_DELAY_MS = 2500;
 export function createSignInFlow({
   account,
   isSetup,
+  appState,
   requestPassword,
   injectScript,
 }) {
@@ -31,24 +37,33 @@ export function createSignInFlow({
     submissions: [],
     unconfirmedOrigin: null,
     inboxOrigin: null,
+    inboxDocumentId: null,
     failureCause: null,
   }));
   const { getState, setState } = store;
   let currentPage = null;
+  let shownPages = [];
   let isRequestingPassword = false;
-  let timer;
+  // Only the 'signingIn' phase has a timeout.
+  let cancelTimeout = null;
 
   function isFailed() {
     return getState().phase === 'failed';
+  }
+
+  function restartTimeout(callback, delayMs) {
+    cancelTimeout?.();
+    cancelTimeout = setForegroundTimeout(appState, callback, delayMs);
   }
 
   function enterPhase(phase, changes) {
     if (isFailed()) {
       return;
     }
-    clearTimeout(timer);
     if (phase === 'signingIn') {
-      timer = setTimeout(handleTimeout, REQUEST_TIMEOUT_MS);
+      restartTimeout(handleTimeout, REQUEST_TIMEOUT_MS);
+    } else {
+      cancelTimeout();
     }
     // Leaving the Inbox starts a new sign-in.
     const submissions =
@@ -78,6 +93,7 @@ export function createSignInFlow({
   function submitForm(password) {
     enterPhase('signingIn');
     setState({ submissions: [...getState().submissions, currentPage] });
+    shownPages = [];
     fillForm(password);
   }
 
@@ -100,9 +116,17 @@ export function createSignInFlow({
     }
   }
 
+  function showPage() {
+    // Once signed in, any other page on the mail origin is the user's own navigation.
+    if (currentPage.origin !== getState().inboxOrigin) {
+      shownPages.push(currentPage);
+      enterPhase('userAction');
+    }
+  }
+
   const stepHandlers = {
     wait: () => getState().phase === 'signingIn' && enterPhase('signingIn'),
-    showPage: () => enterPhase('userAction'),
+    showPage,
     confirmOrigin: ({ origin }) =>
       enterPhase('confirmOrigin', { unconfirmedOrigin: origin }),
     submitUsername: () => submitForm(null),
@@ -110,9 +134,11 @@ export function createSignInFlow({
     fail: ({ cause, version = null }) => fail(cause, { version }),
     inbox: ({ origin, version }) => {
       injectScript(STOP_OBSERVER_SCRIPT);
-      if (getState().phase !== 'inbox') {
-        enterPhase('inbox', { inboxOrigin: origin, version });
-      }
+      enterPhase('inbox', {
+        inboxOrigin: origin,
+        inboxDocumentId: currentPage.documentId,
+        version,
+      });
     },
   };
 
@@ -122,21 +148,19 @@ export function createSignInFlow({
       account: getState().account,
       isSetup,
       submissions: phase === 'inbox' ? [] : submissions,
+      shownPages,
     });
   }
 
   function advance() {
     const step = getNextStep();
     const applyStep = () => stepHandlers[step.type](step);
-    // Once signed in, any other page on the mail origin is the user's own navigation.
-    if (getState().phase === 'inbox' && step.type === 'showPage') {
-      return;
-    }
-    if (step.shouldSettle) {
-      clearTimeout(timer);
-      timer = setTimeout(applyStep, SETTLE_DELAY_MS);
-    } else {
+    const { phase, progress } = getState();
+    if (!step.shouldSettle || phase === 'inbox') {
       applyStep();
+    } else if (phase === 'signingIn') {
+      const delayMs = progress < 1 ? REQUEST_TIMEOUT_MS : SETTLE_DELAY_MS;
+      restartTimeout(applyStep, delayMs);
     }
   }
 
@@ -186,9 +210,7 @@ export function createSignInFlow({
 
   function hasSubmittedPassword() {
     const { phase, submissions } = getState();
-    return (
-      phase !== 'inbox' && submissions.some(({ form }) => form.hasPassword)
-    );
+    return phase !== 'inbox' && includesPassword(submissions);
   }
 
   enterPhase('signingIn');

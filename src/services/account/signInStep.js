@@ -3,6 +3,8 @@ import { getPathType, isOffice365Origin } from '../exchange/owaUrls';
 import { isRejectionUrl } from '../exchange/responseStatus';
 import { isSupportedVersion, OFFICE_365_VERSION } from './serverVersion';
 
+const EXPIRED_PASSWORD_PATH = /\/expiredpassword\.aspx$/i;
+
 export function getTrustedOrigins(account) {
   return [getOrigin(account.serverUrl), ...account.signInOrigins];
 }
@@ -23,27 +25,36 @@ function isOffice365Inbox({ origin, pathname, resourceVersion, hasInputs }) {
   );
 }
 
-function isRejection(page, submissions) {
-  if (submissions.length > 0 && page.form && page.hasError) {
-    return true;
-  }
-  const passwordSubmissions = submissions.filter(
-    ({ form }) => form.hasPassword,
+export function includesPassword(submissions) {
+  return submissions.some(({ form }) => form.hasPassword);
+}
+
+function isRepeatedPasswordForm(page, { submissions, shownPages }) {
+  const isSubmittedForm = ({ form, documentId }) =>
+    form.hasPassword &&
+    form.provider === page.form.provider &&
+    documentId !== page.documentId;
+  // After a second factor, Back or a timeout also leads to the form.
+  const hasOtherCause = shownPages.some(
+    ({ pathname }) => !EXPIRED_PASSWORD_PATH.test(pathname),
   );
-  if (passwordSubmissions.length === 0) {
-    return false;
-  }
-  const isNewPasswordForm =
-    page.form?.hasPassword &&
-    passwordSubmissions.every(
-      ({ documentId }) => documentId !== page.documentId,
-    );
-  // A reverse proxy's form can be followed by Exchange's own.
-  const isFirstExchangeForm =
-    page.form?.provider === 'exchange' &&
-    passwordSubmissions.every(({ form }) => form.provider === 'generic');
   return (
-    isRejectionUrl(page.url) || (isNewPasswordForm && !isFirstExchangeForm)
+    page.form?.hasPassword &&
+    submissions.some(isSubmittedForm) &&
+    !hasOtherCause
+  );
+}
+
+function isRejection(page, context) {
+  const hasFormError = page.form !== null && page.hasError;
+  if (!includesPassword(context.submissions)) {
+    // Outside Setup, an error in the username step says nothing about the saved password.
+    return context.isSetup && context.submissions.length > 0 && hasFormError;
+  }
+  return (
+    hasFormError ||
+    isRejectionUrl(page.url) ||
+    isRepeatedPasswordForm(page, context)
   );
 }
 
@@ -74,12 +85,27 @@ function getFormStep(page, context) {
       form.hasPassword === page.form.hasPassword,
   );
   if (earlierSubmission) {
-    return {
-      type:
-        earlierSubmission.documentId === page.documentId ? 'wait' : 'showPage',
-    };
+    const isPending =
+      earlierSubmission.documentId === page.documentId && !page.hasError;
+    return { type: isPending ? 'wait' : 'showPage' };
   }
-  return { type: page.form.hasPassword ? 'submitPassword' : 'submitUsername' };
+  if (!page.form.hasPassword) {
+    return { type: 'submitUsername' };
+  }
+  // Exchange's own form can follow a company's. Any other second form may ask for a code.
+  const canFill =
+    page.form.provider === 'exchange' || !includesPassword(context.submissions);
+  return { type: canFill ? 'submitPassword' : 'showPage' };
+}
+
+function isStillLoading(page, pathType) {
+  // Both show an empty page that redirects by script.
+  const redirectsByScript =
+    pathType === 'signIn' || isOffice365Origin(page.origin);
+  return (
+    (pathType === 'mailbox' && page.isLoadingMailbox) ||
+    (redirectsByScript && !page.hasInputs)
+  );
 }
 
 function getUnknownPageStep(page, { account, isSetup, submissions }) {
@@ -95,11 +121,12 @@ function getUnknownPageStep(page, { account, isSetup, submissions }) {
 
 /**
  * Decides the next sign-in step for a page report. `context.submissions` holds
- * the reports of the forms submitted so far. A step with `shouldSettle` applies
- * only if the page does not redirect or build a form first.
+ * the reports of the forms submitted so far, and `context.shownPages` those of
+ * the pages left to the user since the last one. A step with `shouldSettle`
+ * applies only if the page does not redirect or build a form first.
  */
 export function getSignInStep(page, context) {
-  const { account, isSetup, submissions } = context;
+  const { account, isSetup } = context;
   const inboxVersion = isOffice365Inbox(page)
     ? OFFICE_365_VERSION
     : page.mailboxVersion;
@@ -116,7 +143,7 @@ export function getSignInStep(page, context) {
     );
   }
   const isTrustedPage = getTrustedOrigins(account).includes(page.origin);
-  if (isTrustedPage && isRejection(page, submissions)) {
+  if (isTrustedPage && isRejection(page, context)) {
     return { type: 'fail', cause: 'rejected' };
   }
   const pathType = isTrustedPage ? getPathType(page.pathname) : 'other';
@@ -129,11 +156,7 @@ export function getSignInStep(page, context) {
   if (page.form) {
     return getFormStep(page, context);
   }
-  if (
-    pathType === 'mailbox'
-      ? page.isLoadingMailbox
-      : pathType === 'signIn' && !page.hasInputs
-  ) {
+  if (isStillLoading(page, pathType)) {
     return { type: 'wait' };
   }
   return getUnknownPageStep(page, context);

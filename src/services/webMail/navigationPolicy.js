@@ -26,7 +26,7 @@ export function isSignOutUrl(url) {
  * 'ignore'. `inboxOrigin` is null until the Inbox has been reached.
  */
 export function getNavigationAction(
-  { url: targetUrl, isTopFrame = true },
+  { url: targetUrl, isTopFrame = true, isPopUp = false },
   { account, inboxOrigin },
 ) {
   const url = parseUrl(targetUrl);
@@ -59,7 +59,13 @@ export function getNavigationAction(
       : 'load';
   }
   const isSignInOrigin = isWebUrl && account.signInOrigins.includes(url.origin);
-  if (isSignInOrigin || (inboxOrigin === null && url.protocol === 'https:')) {
+  // A link in a message opens as a pop-up. At the sign-in host it would get an
+  // automatic sign-in to any service that the sender chose.
+  const isSignIn =
+    inboxOrigin === null
+      ? isSignInOrigin || url.protocol === 'https:'
+      : isSignInOrigin && !isPopUp;
+  if (isSignIn) {
     return 'signIn';
   }
   return ACTIONS_BY_PROTOCOL[url.protocol] ?? 'ignore';

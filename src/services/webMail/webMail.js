@@ -5,6 +5,12 @@ import { createWebPage } from './webPage';
 
 // A content process that ends again within this time is not reloaded.
 const CRASH_LOOP_WINDOW_MS = 30000;
+// A check gives these suspend reasons after it has lost the session.
+const SESSION_END_REASONS = [
+  'sessionEnded',
+  'userActionNeeded',
+  'attemptsExhausted',
+];
 
 /** The page of the Web Mail screen: when it loads, signs in and is replaced. */
 export function createWebMail({
@@ -19,6 +25,7 @@ export function createWebMail({
   const { appState, deviceInfo } = adapters;
   const store = createStore(() => ({ page: null }));
   const getPage = () => store.getState().page;
+  const getPhase = () => getPage()?.store.getState().phase;
   const isOnline = () => stores.runtime.getState().isOnline;
   let isStarted = false;
   let loadCount = 0;
@@ -72,6 +79,8 @@ export function createWebMail({
       loadPage();
       return null;
     }
+    // Exchange's form after a company's form is a second attempt by the same page.
+    signInGuard.endAttempt('webView');
     const { password = null, refusal } = await signInGuard.beginAttempt(
       'webView',
       attempt,
@@ -132,15 +141,19 @@ export function createWebMail({
       account: stores.account.getAccount(),
       url: takePendingUrl(),
       isSetup: false,
+      appState,
       requestPassword: () => requestPassword(page, attempt),
       isOnline,
       onLink: links.handleLink,
       onSignOut: handleSignOut,
     });
-    page.store.subscribe(
-      ({ phase }, previous) =>
-        phase !== previous.phase && handlePhaseChange(page, phase),
-    );
+    page.store.subscribe((state, previous) => {
+      if (state.phase !== previous.phase) {
+        handlePhaseChange(page, state.phase);
+      } else if (state.inboxDocumentId !== previous.inboxDocumentId) {
+        webSignIn.handlePhase(page);
+      }
+    });
     if (!isOnline()) {
       page.fail('offline');
     }
@@ -154,28 +167,43 @@ export function createWebMail({
   }
 
   function reloadPage() {
-    const page = getPage();
-    if (page?.store.getState().phase !== 'inbox') {
+    if (getPhase() !== 'inbox') {
       loadPage();
     } else if (isOnline()) {
-      page.webViewRef.current.reload();
+      getPage().reload();
+    }
+  }
+
+  /** An open page may not notice that its session has ended, and only its sign-in resumes checks. */
+  function reloadIfSessionEnded() {
+    const suspendReason = stores.account.getAccount()?.suspendReason;
+    if (
+      SESSION_END_REASONS.includes(suspendReason) &&
+      getPhase() === 'inbox' &&
+      appState.isActive() &&
+      isOnline()
+    ) {
+      getPage().reloadUnlessDraft();
     }
   }
 
   /** Shows `{ view, itemId }` now, or once the Inbox has been reached. */
   function showView(view) {
     pendingView = view;
-    const phase = getPage()?.store.getState().phase;
-    if (phase === 'inbox') {
+    if (getPhase() === 'inbox') {
       getPage().openUrl(takePendingUrl());
-    } else if (phase === 'failed') {
+      // The notification that asks to open the app leads here.
+      if (view.view === 'inbox') {
+        reloadIfSessionEnded();
+      }
+    } else if (getPhase() === 'failed') {
       loadPage();
     }
   }
 
   function handleProcessEnd(page) {
     // iOS also reports this for a view that is being removed.
-    if (page !== getPage() || page.store.getState().phase === 'failed') {
+    if (page !== getPage() || getPhase() === 'failed') {
       return;
     }
     if (Date.now() - lastCrashAt < CRASH_LOOP_WINDOW_MS) {
@@ -189,10 +217,10 @@ export function createWebMail({
   function handleRuntimeChange(state, previous) {
     const failureCause = getPage()?.store.getState().failureCause;
     const hasReconnected = state.isOnline && !previous.isOnline;
-    if (state.isAccountLocked !== previous.isAccountLocked) {
-      hasSignedOut = false;
-      loadPage();
-    } else if (hasReconnected && CONNECTION_CAUSES.includes(failureCause)) {
+    if (
+      state.isAccountLocked !== previous.isAccountLocked ||
+      (hasReconnected && CONNECTION_CAUSES.includes(failureCause))
+    ) {
       loadPage();
     }
   }
@@ -200,11 +228,14 @@ export function createWebMail({
   /** Keeps a page loaded until the returned function is called. */
   function start() {
     isStarted = true;
-    const unsubscribe = stores.runtime.subscribe(handleRuntimeChange);
+    const stopFunctions = [
+      stores.runtime.subscribe(handleRuntimeChange),
+      appState.subscribe(reloadIfSessionEnded),
+    ];
     loadPage();
     return () => {
       isStarted = false;
-      unsubscribe();
+      stopFunctions.forEach(stop => stop());
       closePage();
     };
   }

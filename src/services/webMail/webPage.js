@@ -1,5 +1,6 @@
 import { getOrigin } from '../../utils/url';
 import { createSignInFlow } from '../account/signInFlow';
+import { getTrustedOrigins } from '../account/signInStep';
 import { isRejectionUrl } from '../exchange/responseStatus';
 import {
   getHttpErrorCause,
@@ -8,7 +9,11 @@ import {
 } from './loadFailure';
 import { getNavigationAction, isSignOutUrl } from './navigationPolicy';
 import { parsePageReport } from './pageReport';
-import { buildNavigationScript } from './pageScripts/navigationScript';
+import {
+  buildNavigationScript,
+  RELOAD_SCRIPT,
+  RELOAD_UNLESS_DRAFT_SCRIPT,
+} from './pageScripts/navigationScript';
 import { buildObserverScript } from './pageScripts/observerScript';
 
 function removeFragment(url) {
@@ -24,6 +29,7 @@ export function createWebPage({
   account,
   url,
   isSetup,
+  appState,
   requestPassword,
   isOnline,
   onLink,
@@ -35,6 +41,7 @@ export function createWebPage({
   const flow = createSignInFlow({
     account,
     isSetup,
+    appState,
     requestPassword,
     injectScript,
   });
@@ -46,11 +53,20 @@ export function createWebPage({
     return getNavigationAction(request, flow.store.getState());
   }
 
+  function canRejectPassword(responseUrl) {
+    const trustedOrigins = getTrustedOrigins(flow.store.getState().account);
+    return (
+      flow.hasSubmittedPassword() &&
+      trustedOrigins.includes(getOrigin(responseUrl))
+    );
+  }
+
   function trackSignInUrl(signInUrl) {
-    if (isSignOutUrl(signInUrl)) {
+    // In the background this is the page's inactivity timeout, not the user.
+    if (isSignOutUrl(signInUrl) && appState.isActive()) {
       onSignOut?.();
     }
-    if (isRejectionUrl(signInUrl) && flow.hasSubmittedPassword()) {
+    if (isRejectionUrl(signInUrl) && canRejectPassword(signInUrl)) {
       flow.fail('rejected');
     }
     flow.handleSignInNavigation(getOrigin(signInUrl));
@@ -90,9 +106,9 @@ export function createWebPage({
     return true;
   }
 
-  function openUrl(targetUrl) {
+  function openUrl(targetUrl, { isPopUp } = {}) {
     if (
-      handleRequest({ url: targetUrl }) &&
+      handleRequest({ url: targetUrl, isPopUp }) &&
       (isOnline() || targetUrl !== currentUrl)
     ) {
       injectScript(buildNavigationScript(targetUrl));
@@ -143,7 +159,7 @@ export function createWebPage({
   function handleHttpError(error) {
     const cause = getHttpErrorCause(error);
     flow.fail(
-      cause === 'httpChallenge' && flow.hasSubmittedPassword()
+      cause === 'httpChallenge' && canRejectPassword(error.url)
         ? 'rejected'
         : cause,
     );
@@ -181,6 +197,8 @@ export function createWebPage({
     handleResourceError,
     handleHttpError,
     openUrl,
+    reload: () => injectScript(RELOAD_SCRIPT),
+    reloadUnlessDraft: () => injectScript(RELOAD_UNLESS_DRAFT_SCRIPT),
     goBack,
     clearHistory,
   };

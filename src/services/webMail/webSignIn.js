@@ -2,6 +2,8 @@ import moment from 'moment';
 import { runTrialCheck } from '../checks/trialCheck';
 import { CONNECTION_CAUSES } from './loadFailure';
 
+const ALERT_AFTER_LEAVING = { shouldAlert: true, isShownInApp: true };
+
 /** What Web Mail's sign-in means for the saved account and its checks. */
 export function createWebSignIn({
   adapters,
@@ -39,7 +41,7 @@ export function createWebSignIn({
     }
   }
 
-  /** Call this when `page` leaves the 'signingIn' phase. */
+  /** Call this when `page` leaves the 'signingIn' phase or loads the Inbox again. */
   async function handlePhase(page) {
     const { phase, failureCause } = page.store.getState();
     signInGuard.endAttempt('webView');
@@ -50,11 +52,12 @@ export function createWebSignIn({
     } else if (
       ['attemptsExhausted', 'passwordMissing'].includes(failureCause)
     ) {
-      await accountStatus.suspendChecks(failureCause, { shouldAlert: false });
+      await accountStatus.suspendChecks(failureCause, ALERT_AFTER_LEAVING);
     } else if (phase === 'userAction' && page.hasSubmittedPassword()) {
-      await accountStatus.suspendChecks('userActionNeeded', {
-        shouldAlert: !adapters.appState.isActive(),
-      });
+      await accountStatus.suspendChecks(
+        'userActionNeeded',
+        ALERT_AFTER_LEAVING,
+      );
     } else if (
       CONNECTION_CAUSES.includes(failureCause) &&
       !page.hasSubmittedPassword()

@@ -25,6 +25,9 @@ configure({ asyncUtilTimeout: 5000 });
 Dimensions.set({ window: { ...WINDOW_METRICS.frame, scale: 2, fontScale: 1 } });
 
 beforeEach(() => {
+  // The stack navigator updates its state two frames after a screen mounts,
+  // outside act(). The test renderer draws no frames.
+  jest.spyOn(global, 'requestAnimationFrame').mockReturnValue(0);
   jest
     .spyOn(BackHandler, 'addEventListener')
     .mockImplementation((_, listener) => {
@@ -79,6 +82,13 @@ export async function renderApp(services) {
       <App services={services} />
     </SafeAreaProvider>,
   );
+}
+
+export async function openInbox(options) {
+  const phone = await createSignedInPhone(options);
+  await renderApp(phone.services);
+  await phone.loadInbox();
+  return phone;
 }
 
 export function waitForCheck() {

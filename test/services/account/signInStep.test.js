@@ -17,7 +17,7 @@ function addLocation(report) {
 
 function getStep(
   report,
-  { isSetup = false, submissions = [], ...account } = {},
+  { isSetup = false, submissions = [], shownPages = [], ...account } = {},
 ) {
   return getSignInStep(addLocation(report), {
     account: buildAccount({
@@ -26,6 +26,7 @@ function getStep(
     }),
     isSetup,
     submissions: submissions.map(addLocation),
+    shownPages: shownPages.map(addLocation),
   });
 }
 
@@ -146,13 +147,68 @@ describe('after a submission', () => {
     });
   });
 
-  it("continues from a reverse proxy's form to Exchange's own", () => {
-    const proxyForm = buildFormReport(PROXY_URL, { provider: 'generic' });
+  it.each([
+    ['generic', 'exchange', 'submitPassword'],
+    ['adfs', 'exchange', 'submitPassword'],
+    ['entra', 'exchange', 'submitPassword'],
+    ['exchange', 'generic', 'showPage'],
+    ['generic', 'generic', 'fail'],
+  ])(
+    'reads the password forms %s then %s as %s',
+    (firstProvider, provider, expectedType) => {
+      const firstForm = buildFormReport(PROXY_URL, { provider: firstProvider });
 
-    expect(
-      getStep(buildFormReport(SIGN_IN_URL), { submissions: [proxyForm] }),
-    ).toEqual({ type: 'submitPassword' });
+      const step = getStep(buildFormReport(SIGN_IN_URL, { provider }), {
+        submissions: [firstForm],
+      });
+
+      expect(step.type).toBe(expectedType);
+    },
+  );
+
+  it.each([
+    ['languageselection.aspx', false, 'showPage'],
+    ['languageselection.aspx', true, 'fail'],
+    ['auth/expiredpassword.aspx', false, 'fail'],
+  ])(
+    'after %s, reads the password form with hasError %s as %s',
+    (path, hasError, expectedType) => {
+      const step = getStep(buildFormReport(SIGN_IN_URL, { hasError }), {
+        submissions: [submittedForm],
+        shownPages: [buildPageReport(INBOX_URL + path)],
+      });
+
+      expect(step.type).toBe(expectedType);
+    },
+  );
+
+  it.each([
+    [true, 'fail'],
+    [false, 'showPage'],
+  ])(
+    'with isSetup %s, reads a username error as %s',
+    (isSetup, expectedType) => {
+      const usernameStep = buildFormReport(ADFS_URL, { hasPassword: false });
+
+      const step = getStep(
+        { ...usernameStep, hasError: true },
+        { submissions: [usernameStep], isSetup },
+      );
+
+      expect(step.type).toBe(expectedType);
+    },
+  );
+});
+
+it("waits through Office 365's empty start page", () => {
+  const serverUrl = 'https://outlook.office365.com/owa/contoso.com';
+
+  const step = getStep(buildPageReport(serverUrl), {
+    isSetup: true,
+    serverUrl,
   });
+
+  expect(step).toEqual({ type: 'wait' });
 });
 
 describe('the version', () => {

@@ -12,10 +12,11 @@ const OBSERVER_SOURCE = String.raw`
   ${SIGN_IN_FORM_SOURCE}
 
   const POLL_INTERVAL_MS = 200;
-  const MAX_MAILBOX_REQUEST_COUNT = 3;
+  const MIN_RETRY_DELAY_MS = 1000;
   const documentId = Math.random().toString(36);
   let lastReport = null;
-  let mailboxRequestCount = 0;
+  let retryDelayMs = 0;
+  let nextRequestAt = 0;
   let isMailboxRequestRunning = false;
   let mailboxVersion = null;
 
@@ -33,12 +34,17 @@ const OBSERVER_SOURCE = String.raw`
 
   // The cookie alone can be stale, so the Inbox is confirmed by a request.
   function requestMailbox(canary) {
-    mailboxRequestCount += 1;
     isMailboxRequestRunning = true;
     const headers = { Action: options.request.action, 'Content-Type': 'application/json; charset=utf-8' };
     headers[options.canaryName] = canary;
     fetch('/owa/service.svc?action=' + options.request.action, { method: 'POST', headers, body: options.request.body })
-      .then(response => response.json())
+      .then(response => {
+        // Each further use of a rejected session could count as a failed sign-in.
+        if (response.status === 401) {
+          retryDelayMs = Infinity;
+        }
+        return response.json();
+      })
       .then(({ Header, Body }) => {
         if (Body.ResponseMessages.Items[0].ResponseCode === 'NoError') {
           mailboxVersion = Header.ServerVersionInfo.MajorVersion + '.' + Header.ServerVersionInfo.MinorVersion;
@@ -47,6 +53,8 @@ const OBSERVER_SOURCE = String.raw`
       .catch(() => {})
       .then(() => {
         isMailboxRequestRunning = false;
+        nextRequestAt = Date.now() + retryDelayMs;
+        retryDelayMs = Math.max(MIN_RETRY_DELAY_MS, 2 * retryDelayMs);
         reportPage();
       });
   }
@@ -56,7 +64,7 @@ const OBSERVER_SOURCE = String.raw`
     const canaryMatch = document.cookie.match('(?:^|; )' + options.canaryName + '=([^;]+)');
     const isMailboxPath = /^\/owa(\/(?!auth|languageselection)|$)/i.test(location.pathname);
     const canRequestMailbox =
-      !mailboxVersion && !isMailboxRequestRunning && mailboxRequestCount < MAX_MAILBOX_REQUEST_COUNT;
+      !mailboxVersion && !isMailboxRequestRunning && Date.now() >= nextRequestAt;
     if (isMailboxPath && canaryMatch && !form && canRequestMailbox) {
       requestMailbox(canaryMatch[1]);
     }
