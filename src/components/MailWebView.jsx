@@ -5,11 +5,6 @@ import { useServices } from '../hooks/useServices';
 // The library opens anything outside this list without asking the navigation policy.
 const ALL_ORIGINS = ['*'];
 
-// Otherwise the library covers a reloading page with its own spinner.
-function renderNothing() {
-  return null;
-}
-
 /** Connects a web view to a page from `createWebPage`. */
 function MailWebView({ page, onProcessEnd }) {
   const { WebView } = useServices().adapters;
@@ -47,7 +42,6 @@ function MailWebView({ page, onProcessEnd }) {
       }
       onRenderProcessGone={() => onProcessEnd(page)}
       onContentProcessDidTerminate={() => onProcessEnd(page)}
-      renderLoading={renderNothing}
       allowsBackForwardNavigationGestures
       // A preview would load the link without the navigation policy.
       allowsLinkPreview={false}

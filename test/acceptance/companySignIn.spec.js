@@ -11,6 +11,7 @@ import {
   getText,
   openScreen,
   pressButton,
+  pressPageControl,
   setUpAccount,
   startFederatedSetup,
   submitSetup,
@@ -58,7 +59,7 @@ test('shows the page for a second factor', async ({ phone, server }) => {
   await expect(getControl(phone, 'heading', 'Finish signing in')).toBeVisible();
 
   await phone.webView.getByLabel('Code').pressSequentially(SECOND_FACTOR_CODE);
-  await phone.webView.getByRole('button', { name: 'Verify' }).click();
+  await pressPageControl(phone, 'button', 'Verify');
 
   await expectPage(phone, 'Inbox');
 });
@@ -71,7 +72,7 @@ test("signs in to Office 365 through Entra's two steps", async ({
   await startFederatedSetup({ phone, server }, 'entra', EMAIL_LOGIN);
   await pressButton(phone, CONFIRM_LABEL);
 
-  await phone.webView.getByRole('button', { name: 'Yes' }).click();
+  await pressPageControl(phone, 'button', 'Yes');
   await pressButton(phone, 'Open Web Mail');
 
   await expectPage(phone, 'Inbox');

@@ -11,6 +11,7 @@ import {
   MINUTE_MS,
   openScreen,
   pressButton,
+  pressPageControl,
   setUpAccount,
   submitSetup,
   toggleSwitch,
@@ -69,7 +70,7 @@ test.describe('standard sign-in', () => {
     await phone.open();
     await submitSetup({ phone, server });
 
-    await phone.webView.getByRole('button', { name: 'Save' }).click();
+    await pressPageControl(phone, 'button', 'Save');
 
     await expectPage(phone, 'Inbox');
   });

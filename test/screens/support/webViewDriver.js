@@ -14,7 +14,6 @@ jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => ({
   Commands: {
     injectJavaScript: jest.fn(),
     goBack: jest.fn(),
-    reload: jest.fn(),
     clearHistory: jest.fn(),
   },
 }));

@@ -160,8 +160,6 @@ export function createFrameController({ host, getFrameWindow, getProps }) {
       injectJavaScript: script => sendCommand('runScript', { script }),
       goBack: () => page?.canGoBack && sendCommand('goBack'),
       ...(host.platform === 'android' && { clearHistory }),
-      reload: () =>
-        loadUrl(page?.url ?? requestedUrl ?? getProps().source.uri, 'reload'),
     },
   };
 }
