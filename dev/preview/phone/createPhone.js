@@ -2,6 +2,7 @@ import { createFakeLicenseChecker } from '../../../test/support/fakeLicenseCheck
 import { createEmitter } from '../../adapters/createEmitter';
 import { createFakeDevice } from '../../adapters/createFakeDevice';
 import { createBrowserAdapters } from '../adapters/createBrowserAdapters';
+import { applyFontScale } from './applyFontScale';
 import { createAppLifecycle } from './createAppLifecycle';
 import { createNetwork } from './createNetwork';
 import { createSettings, DEFAULT_SETTINGS } from './createSettings';
@@ -19,6 +20,7 @@ const TICK_INTERVAL_MS = 1000;
 export async function createPhone({ clock, server, initialSnapshot = {} }) {
   const snapshot = loadSnapshot() ?? initialSnapshot;
   const settings = { ...DEFAULT_SETTINGS, ...snapshot.settings };
+  applyFontScale(settings.fontScale);
 
   async function setClockOffset(offsetMs) {
     await server.sendCommand('setPreviewClockOffset', offsetMs);

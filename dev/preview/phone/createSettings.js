@@ -47,7 +47,6 @@ function applySettings(device, settings) {
   device.networkMonitor.setOnline(settings.isOnline);
   document.body.classList.toggle('has-system-bars', settings.hasSystemBars);
   document.body.classList.toggle('is-full-screen', settings.isFullScreen);
-  document.body.style.setProperty('--font-scale', settings.fontScale);
 }
 
 /** Presents the switches of the fake adapters as one flat object. */

@@ -25,6 +25,7 @@ export default function SignInTypeField({ control }) {
         <Card>
           <OptionRow
             title={LABEL}
+            hasLongLabels
             options={OPTIONS}
             value={value}
             onChange={onChange}
