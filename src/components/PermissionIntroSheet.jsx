@@ -44,7 +44,7 @@ export default function PermissionIntroSheet() {
   }
   if (isAllowed) {
     return (
-      <Sheet title="Get reminders on time" onClose={finishIntro}>
+      <Sheet requiresAnswer title="Get reminders on time" onClose={finishIntro}>
         <AppText color="textSecondary">
           Your phone can hold a reminder back for up to an hour. To prevent
           that, allow “Alarms & reminders” for Postbell on the next screen.
@@ -60,6 +60,7 @@ export default function PermissionIntroSheet() {
   }
   return (
     <Sheet
+      requiresAnswer
       title="Get alerts on this phone"
       subtitle="Postbell needs your permission to notify you."
       onClose={finishIntro}

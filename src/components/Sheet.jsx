@@ -1,12 +1,15 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useTheme } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { radius, size, spacing } from '../theme/metrics';
@@ -14,19 +17,8 @@ import AppText from './AppText';
 import { SheetCountContext } from './SheetProvider';
 
 const SHEET_PADDING = 20;
+const ENTER_ANIMATION = FadeIn.duration(140);
 const EXIT_ANIMATION = FadeOut.duration(140);
-
-function Backdrop(props) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Close"
-      accessibilityHint=""
-    />
-  );
-}
 
 // The library's own background and handle present themselves as sliders.
 function Background({ style }) {
@@ -50,8 +42,16 @@ function Handle() {
 /**
  * A bottom sheet that is open while it is mounted. It does not use
  * BottomSheetModal, which stays on screen if it is unmounted while opening.
+ * With `requiresAnswer`, a tap outside does not close it.
  */
-export default function Sheet({ title, subtitle, onClose, children }) {
+export default function Sheet({
+  title,
+  subtitle,
+  requiresAnswer = false,
+  onClose,
+  children,
+}) {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const setSheetCount = useContext(SheetCountContext);
@@ -69,14 +69,25 @@ export default function Sheet({ title, subtitle, onClose, children }) {
 
   return (
     <Portal>
-      <Animated.View exiting={EXIT_ANIMATION} style={styles.layer}>
+      <Animated.View
+        entering={ENTER_ANIMATION}
+        exiting={EXIT_ANIMATION}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      >
+        {!requiresAnswer && (
+          <Pressable
+            role="button"
+            aria-label="Close"
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         <BottomSheet
           enablePanDownToClose
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
           topInset={insets.top + spacing.page}
-          backdropComponent={Backdrop}
           backgroundComponent={Background}
           handleComponent={Handle}
           onClose={onClose}
@@ -114,7 +125,6 @@ export default function Sheet({ title, subtitle, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -5,6 +5,7 @@ const sharedColors = {
   onBrand: '#FFFFFF',
   onBrandSecondary: '#C9D6DD',
   accent: '#F5B73D',
+  scrim: 'rgba(0, 0, 0, 0.5)',
   transparent: 'transparent',
   // The server's pages are light in both themes.
   webPage: '#FFFFFF',

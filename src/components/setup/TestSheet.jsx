@@ -20,7 +20,11 @@ export default function TestSheet({ testState, pageState, onShowPage }) {
 
   if (pageState.phase === 'confirmOrigin') {
     return (
-      <Sheet title="Is this your company's sign-in page?" onClose={cancelTest}>
+      <Sheet
+        requiresAnswer
+        title="Is this your company's sign-in page?"
+        onClose={cancelTest}
+      >
         <Card>
           <Row
             icon="domain"
@@ -48,6 +52,7 @@ export default function TestSheet({ testState, pageState, onShowPage }) {
   if (testState.stage === 'blocked') {
     return (
       <Sheet
+        requiresAnswer
         title="You are signed in"
         subtitle={serverHost}
         onClose={continueWithoutAlerts}
@@ -68,6 +73,7 @@ export default function TestSheet({ testState, pageState, onShowPage }) {
   }
   return (
     <Sheet
+      requiresAnswer
       title="Testing your account"
       subtitle={serverHost}
       onClose={cancelTest}
