@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { createDateFormatter } from '../utils/dateFormatter';
 import { useServices } from './useServices';
 
-const TICK_INTERVAL_MS = 30000;
+const REFRESH_INTERVAL_MS = 30000;
 
 /** Returns the time and a date formatter, and renders again as time passes. */
 export function useClock() {
@@ -13,10 +13,10 @@ export function useClock() {
 
   useEffect(() => {
     // A new formatter also follows a change of time zone or locale.
-    const tick = () =>
+    const refreshClock = () =>
       setDateFormatter(createDateFormatter(deviceInfo.getLocale()));
-    const timer = setInterval(tick, TICK_INTERVAL_MS);
-    const unsubscribe = appState.subscribe(tick);
+    const timer = setInterval(refreshClock, REFRESH_INTERVAL_MS);
+    const unsubscribe = appState.subscribe(refreshClock);
     return () => {
       clearInterval(timer);
       unsubscribe();

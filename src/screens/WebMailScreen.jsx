@@ -52,7 +52,7 @@ export default function WebMailScreen() {
   // A federated sign-out continues through further redirects.
   const isPageMounted = page && (!shownFailure || shownFailure === 'signedOut');
 
-  useEffect(() => webMail.start(), [webMail]);
+  useEffect(() => webMail.startWebMail(), [webMail]);
   useEffect(() => links.store.subscribe(reportLinkFailure), [links]);
   useMailAlertClearing(phase === 'inbox');
   useBackHandler(

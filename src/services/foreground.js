@@ -42,7 +42,7 @@ export function createForeground({
     }
   }
 
-  async function launch() {
+  async function handleLaunch() {
     await accountEraser.eraseLeftovers();
     const [initialEvent] = await Promise.all([
       alertScheduler.getInitialEvent(),
@@ -68,7 +68,7 @@ export function createForeground({
       networkMonitor.subscribe(handleConnectionChange),
       appState.subscribe(handleAppStateChange),
     ];
-    launch();
+    handleLaunch();
     return () => stopFunctions.forEach(stop => stop());
   }
 

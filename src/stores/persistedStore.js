@@ -30,11 +30,11 @@ export function createPersistedStore(keyValueStorage, name, fields) {
     }),
   );
 
-  function reset() {
+  function resetState() {
     store.persist.clearStorage();
     // Unlike setState, this restores the defaults without writing a record.
     store.persist.rehydrate();
   }
 
-  return { ...store, reset };
+  return { ...store, resetState };
 }

@@ -14,7 +14,7 @@ import WebViewContainer from '../WebViewContainer';
 import TestSheet from './TestSheet';
 
 function failPage(page) {
-  page.fail('crashed');
+  page.failSignIn('crashed');
 }
 
 /**

@@ -40,7 +40,7 @@ export function createAccountEraser({
     stores.account.setState({ isErasePending: true });
     const failedSteps = await runSteps(allSteps);
     stores.runtime.setState({ deniedSettings: [], pendingDestination: null });
-    storeNames.forEach(name => stores[name].reset());
+    storeNames.forEach(name => stores[name].resetState());
     return failedSteps;
   }
 
@@ -64,7 +64,7 @@ export function createAccountEraser({
           sessionCookies.endServerSession(account.serverUrl),
         ]);
       }
-      stores.license.reset();
+      stores.license.resetState();
       // In one step, or a screen would render in between and save a setting.
       return eraseData([...USER_STORE_NAMES, 'account']);
     });

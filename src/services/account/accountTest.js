@@ -58,7 +58,7 @@ export function createAccountTest({
       requestPassword: async () => password,
       isOnline: () => stores.runtime.getState().isOnline,
     });
-    signal.addEventListener('abort', () => page.fail('cancelled'));
+    signal.addEventListener('abort', () => page.failSignIn('cancelled'));
     store.setState({ page });
     const signInState = await waitForState(
       page.store,
@@ -152,7 +152,7 @@ export function createAccountTest({
   }
 
   function closePage(changes) {
-    store.getState().page?.fail('closed');
+    store.getState().page?.failSignIn('closed');
     store.setState({ page: null, ...changes });
   }
 

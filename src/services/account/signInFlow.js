@@ -71,7 +71,7 @@ export function createSignInFlow({
     setState({ phase, inboxOrigin: null, submissions, ...changes });
   }
 
-  function fail(failureCause, changes) {
+  function failSignIn(failureCause, changes) {
     enterPhase('failed', { failureCause, ...changes });
   }
 
@@ -79,7 +79,7 @@ export function createSignInFlow({
     if (currentPage && getState().progress === 1) {
       enterPhase('userAction');
     } else {
-      fail('timeout');
+      failSignIn('timeout');
     }
   }
 
@@ -107,7 +107,7 @@ export function createSignInFlow({
     }
     // The page can change while the password is being read.
     if (getNextStep().type !== 'submitPassword') {
-      advance();
+      runNextStep();
     } else if (password === null) {
       fillForm(null);
       enterPhase('userAction');
@@ -131,7 +131,7 @@ export function createSignInFlow({
       enterPhase('confirmOrigin', { unconfirmedOrigin: origin }),
     submitUsername: () => submitForm(null),
     submitPassword,
-    fail: ({ cause, version = null }) => fail(cause, { version }),
+    fail: ({ cause, version = null }) => failSignIn(cause, { version }),
     inbox: ({ origin, version }) => {
       injectScript(STOP_OBSERVER_SCRIPT);
       enterPhase('inbox', {
@@ -152,7 +152,7 @@ export function createSignInFlow({
     });
   }
 
-  function advance() {
+  function runNextStep() {
     const step = getNextStep();
     const applyStep = () => stepHandlers[step.type](step);
     const { phase, progress } = getState();
@@ -175,7 +175,7 @@ export function createSignInFlow({
       version: getState().version ?? page.resourceVersion,
     });
     if (!isRequestingPassword) {
-      advance();
+      runNextStep();
     }
   }
 
@@ -189,7 +189,7 @@ export function createSignInFlow({
       getNextStep().shouldSettle
     ) {
       // iOS reports a page before it has finished loading.
-      advance();
+      runNextStep();
     }
   }
 
@@ -205,7 +205,7 @@ export function createSignInFlow({
     const { account: currentAccount, unconfirmedOrigin } = getState();
     const signInOrigins = [...currentAccount.signInOrigins, unconfirmedOrigin];
     enterPhase('signingIn', { account: { ...currentAccount, signInOrigins } });
-    advance();
+    runNextStep();
   }
 
   function hasSubmittedPassword() {
@@ -221,6 +221,6 @@ export function createSignInFlow({
     handleSignInNavigation,
     confirmOrigin,
     hasSubmittedPassword,
-    fail,
+    failSignIn,
   };
 }

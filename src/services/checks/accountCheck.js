@@ -13,7 +13,7 @@ import { getSkipReason } from './skipReason';
 const SKIP_CODES = ['signInInProgress', 'secureStoreUnreadable'];
 
 /** Resolves to `{ value }` or `{ errorCode }`, so that one half cannot stop the other. */
-function settle(promise) {
+function captureResult(promise) {
   return promise.then(
     value => ({ value }),
     error => ({
@@ -24,11 +24,14 @@ function settle(promise) {
 
 /** Runs one half. `isAnswered` tells whether the mailbox answered, even if `applyData` failed. */
 async function runHalf(fetchData, applyData, signal) {
-  const { value, errorCode } = await settle(fetchData());
+  const { value, errorCode } = await captureResult(fetchData());
   if (errorCode || signal.aborted) {
     return { errorCode, isAnswered: false };
   }
-  return { ...(await settle(applyData(value, signal))), isAnswered: true };
+  return {
+    ...(await captureResult(applyData(value, signal))),
+    isAnswered: true,
+  };
 }
 
 /** One check: the mail half, then the calendar half. */
@@ -134,7 +137,7 @@ export function createAccountCheck(dependencies) {
     if (skipReason) {
       return skipReason;
     }
-    const { errorCode } = await settle(sessionCookies.restoreCookies());
+    const { errorCode } = await captureResult(sessionCookies.restoreCookies());
     return errorCode ? 'secureStoreUnreadable' : null;
   }
 

@@ -58,7 +58,7 @@ export function createWebMail({
 
   function closePage() {
     loadCount += 1;
-    getPage()?.fail('closed');
+    getPage()?.failSignIn('closed');
     store.setState({ page: null });
   }
 
@@ -69,7 +69,7 @@ export function createWebMail({
       return null;
     }
     if (hasSignedOut) {
-      page.fail('signedOut');
+      page.failSignIn('signedOut');
       return null;
     }
     // A check has signed in since this page loaded, and a new view shares its session.
@@ -88,7 +88,7 @@ export function createWebMail({
     // A tap allows one attempt.
     attempt.isUserRequested = false;
     if (refusal === 'attemptsExhausted' || refusal === 'passwordMissing') {
-      page.fail(refusal);
+      page.failSignIn(refusal);
     }
     return password;
   }
@@ -110,7 +110,7 @@ export function createWebMail({
       }
     }
     if (phase === 'userAction' && hasSignedOut) {
-      page.fail('signedOut');
+      page.failSignIn('signedOut');
     } else if (phase !== 'signingIn') {
       webSignIn.handlePhase(page);
     }
@@ -155,7 +155,7 @@ export function createWebMail({
       }
     });
     if (!isOnline()) {
-      page.fail('offline');
+      page.failSignIn('offline');
     }
     store.setState({ page });
   }
@@ -170,7 +170,7 @@ export function createWebMail({
     if (getPhase() !== 'inbox') {
       loadPage();
     } else if (isOnline()) {
-      getPage().reload();
+      getPage().reloadPage();
     }
   }
 
@@ -207,7 +207,7 @@ export function createWebMail({
       return;
     }
     if (Date.now() - lastCrashAt < CRASH_LOOP_WINDOW_MS) {
-      page.fail('crashed');
+      page.failSignIn('crashed');
     } else {
       lastCrashAt = Date.now();
       loadPage();
@@ -226,7 +226,7 @@ export function createWebMail({
   }
 
   /** Keeps a page loaded until the returned function is called. */
-  function start() {
+  function startWebMail() {
     isStarted = true;
     const stopFunctions = [
       stores.runtime.subscribe(handleRuntimeChange),
@@ -240,5 +240,12 @@ export function createWebMail({
     };
   }
 
-  return { store, start, signIn, reloadPage, showView, handleProcessEnd };
+  return {
+    store,
+    startWebMail,
+    signIn,
+    reloadPage,
+    showView,
+    handleProcessEnd,
+  };
 }

@@ -67,7 +67,7 @@ export function createWebPage({
       onSignOut?.();
     }
     if (isRejectionUrl(signInUrl) && canRejectPassword(signInUrl)) {
-      flow.fail('rejected');
+      flow.failSignIn('rejected');
     }
     flow.handleSignInNavigation(getOrigin(signInUrl));
   }
@@ -141,7 +141,7 @@ export function createWebPage({
   }
 
   function handleLoadError(error) {
-    flow.fail(isOnline() ? getLoadErrorCause(error) : 'offline');
+    flow.failSignIn(isOnline() ? getLoadErrorCause(error) : 'offline');
   }
 
   // Android reports a certificate error here if the view does not show that URL yet.
@@ -152,13 +152,13 @@ export function createWebPage({
       isCertificateError(error) &&
       error.url.startsWith(`${getOrigin(requestedUrl)}/`)
     ) {
-      flow.fail('certificate');
+      flow.failSignIn('certificate');
     }
   }
 
   function handleHttpError(error) {
     const cause = getHttpErrorCause(error);
-    flow.fail(
+    flow.failSignIn(
       cause === 'httpChallenge' && canRejectPassword(error.url)
         ? 'rejected'
         : cause,
@@ -187,7 +187,7 @@ export function createWebPage({
     observerScript: buildObserverScript(id),
     confirmOrigin: flow.confirmOrigin,
     hasSubmittedPassword: flow.hasSubmittedPassword,
-    fail: flow.fail,
+    failSignIn: flow.failSignIn,
     handleProgress: flow.handleProgress,
     handleRequest,
     handleFileDownload,
@@ -197,7 +197,7 @@ export function createWebPage({
     handleResourceError,
     handleHttpError,
     openUrl,
-    reload: () => injectScript(RELOAD_SCRIPT),
+    reloadPage: () => injectScript(RELOAD_SCRIPT),
     reloadUnlessDraft: () => injectScript(RELOAD_UNLESS_DRAFT_SCRIPT),
     goBack,
     clearHistory,
