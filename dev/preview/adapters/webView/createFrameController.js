@@ -54,9 +54,7 @@ export function createFrameController({ host, getFrameWindow, getProps }) {
   function loadUrl(url, navigationType) {
     clearTimeout(pingTimer);
     const failureType = host.getFailureType(url);
-    const isFragmentChange =
-      navigationType !== 'reload' &&
-      url.startsWith(`${page?.url.split('#')[0]}#`);
+    const isFragmentChange = url.startsWith(`${page?.url.split('#')[0]}#`);
     if (failureType && !isFragmentChange) {
       reportFailure(url, failureType);
     } else if (page) {
